@@ -1,0 +1,15 @@
+export * from './active-insulin';
+export * from './bolus';
+export * from './confirmations';
+export * from './factors';
+export * from './glucose';
+export * from './limits';
+export * from './log-entries';
+export * from './low-treatment';
+export * from './ratio-periods';
+export * from './recheck';
+export { roundToDecimals } from './rounding';
+export * from './statistics';
+export * from './time';
+export * from './units';
+export * from './validation';

@@ -1,0 +1,3 @@
+export { hasDecimalSeparator, isBlank, parseDecimal } from './decimal';
+export { normalizeDigits } from './digits';
+export { normalizeSearchText, tokenizeSearchText } from './search-text';
