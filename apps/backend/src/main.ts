@@ -1,0 +1,18 @@
+import { createApp } from './app';
+import { loadConfig } from './config';
+import { onShutdownSignal, runMain } from './process';
+
+const SHUTDOWN_TIMEOUT_MS = 8000;
+
+runMain(async () => {
+  const config = loadConfig(process.env);
+  const app = await createApp(config);
+
+  onShutdownSignal(async () => {
+    // A paused video keeps its response open indefinitely.
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    await app.close();
+    app.log.info('Server closed');
+  });
+  await app.listen({ host: config.host, port: config.port });
+});
