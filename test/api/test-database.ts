@@ -5,7 +5,7 @@ import {
   withDatabase,
   type Database,
 } from '../../apps/backend/src/database/connection';
-import { migrateDatabase } from '../../apps/backend/src/database/migrate';
+import { createDatabase } from '../../dev/api/create-database';
 
 export type TestDatabase = { database: Database; databaseUrl: string; drop: () => Promise<void> };
 
@@ -15,23 +15,16 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   if (!serverUrl) throw new Error('DATABASE_URL must name a PostgreSQL server to test on');
 
   const databaseName = `miqdar_test_${randomBytes(8).toString('hex')}`;
-  const identifier = sql.identifier(databaseName);
-  await withDatabase(serverUrl, (server) =>
-    server.execute(sql`create database ${identifier} encoding 'UTF8' template template0`),
-  );
-
-  const url = new URL(serverUrl);
-  url.pathname = `/${databaseName}`;
-  const { database, close } = connectDatabase(url.href);
-  await migrateDatabase(database);
+  const databaseUrl = await createDatabase(serverUrl, databaseName);
+  const { database, close } = connectDatabase(databaseUrl);
 
   return {
     database,
-    databaseUrl: url.href,
+    databaseUrl,
     drop: async () => {
       await close();
       await withDatabase(serverUrl, (server) =>
-        server.execute(sql`drop database ${identifier} with (force)`),
+        server.execute(sql`drop database ${sql.identifier(databaseName)} with (force)`),
       );
     },
   };
