@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { onShutdownSignal, runMain } from './process';
