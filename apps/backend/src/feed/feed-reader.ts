@@ -11,6 +11,7 @@ import {
   type FeedEntityType,
 } from '../database/schema';
 import { isArticleDue, publishDueArticles } from './articles';
+import { coalesceCalls } from './coalesce-calls';
 import {
   createFeedItems,
   MAX_PAGE_ITEM_COUNT,
@@ -89,7 +90,7 @@ function prepareChangesQuery(database: Database): (since: Date) => Promise<FeedC
 }
 
 export function createFeedReader(database: Database): FeedReader {
-  const readState = prepareStateQuery(database);
+  const readState = coalesceCalls(prepareStateQuery(database));
   const readChanges = prepareChangesQuery(database);
 
   return async (since, publicUrl) => {

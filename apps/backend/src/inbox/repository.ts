@@ -8,53 +8,71 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { messages, registrations } from '../database/schema';
 
+/** A save resolves to the serverId. A repeated clientId changes nothing and gets the same one. */
+export type InboxRepository = {
+  saveMessage: (message: MessageRequest) => Promise<string>;
+  saveRegistration: (registration: RegistrationRequest) => Promise<string>;
+  findMessageStatus: (serverId: string) => Promise<MessageStatusResponse | null>;
+};
+
+// Unlike "do nothing", an update returns the existing row, even one that is inserted concurrently.
+const NO_OP_UPDATE = { clientId: sql`excluded.client_id` };
+
 function getReturnedId([row]: { id: string }[]): string {
   if (!row) throw new Error('Expected the upsert to return 1 row, received 0');
   return row.id;
 }
 
-/**
- * Resolves to the serverId. A repeated clientId changes nothing: its update exists so that the same
- * statement returns the first row's id, even while that row's insert is still in flight.
- */
-export async function saveMessage(database: Database, message: MessageRequest): Promise<string> {
-  const rows = await database
+export function createInboxRepository(database: Database): InboxRepository {
+  const insertMessage = database
     .insert(messages)
-    .values({ ...message, searchText: normalizeSearchText(`${message.name} ${message.body}`) })
-    .onConflictDoUpdate({ target: messages.clientId, set: { clientId: message.clientId } })
-    .returning({ id: messages.id });
-  return getReturnedId(rows);
-}
-
-/** Idempotent in the same way as saveMessage. */
-export async function saveRegistration(
-  database: Database,
-  { consent, ...registration }: RegistrationRequest,
-): Promise<string> {
-  const searchText = normalizeSearchText(`${registration.name} ${registration.phone}`);
-  const rows = await database
-    .insert(registrations)
-    .values({ ...registration, searchText })
-    .onConflictDoUpdate({
-      target: registrations.clientId,
-      set: { clientId: registration.clientId },
+    .values({
+      clientId: sql.placeholder('clientId'),
+      name: sql.placeholder('name'),
+      childAge: sql.placeholder('childAge'),
+      body: sql.placeholder('body'),
+      searchText: sql.placeholder('searchText'),
     })
-    .returning({ id: registrations.id });
-  return getReturnedId(rows);
-}
+    .onConflictDoUpdate({ target: messages.clientId, set: NO_OP_UPDATE })
+    .returning({ id: messages.id })
+    .prepare('insert_message');
 
-export function prepareMessageStatusQuery(
-  database: Database,
-): (serverId: string) => Promise<MessageStatusResponse | null> {
-  const query = database
+  const insertRegistration = database
+    .insert(registrations)
+    .values({
+      clientId: sql.placeholder('clientId'),
+      name: sql.placeholder('name'),
+      country: sql.placeholder('country'),
+      relation: sql.placeholder('relation'),
+      childBirthYear: sql.placeholder('childBirthYear'),
+      phone: sql.placeholder('phone'),
+      searchText: sql.placeholder('searchText'),
+    })
+    .onConflictDoUpdate({ target: registrations.clientId, set: NO_OP_UPDATE })
+    .returning({ id: registrations.id })
+    .prepare('insert_registration');
+
+  const selectReply = database
     .select({ reply: messages.reply })
     .from(messages)
     .where(eq(messages.id, sql.placeholder('serverId')))
-    .prepare('message_status');
+    .prepare('select_reply');
 
-  return async (serverId) => {
-    const [message] = await query.execute({ serverId });
-    if (!message) return null;
-    return { status: message.reply === null ? 'sent' : 'answered', reply: message.reply };
+  return {
+    async saveMessage(message) {
+      const searchText = normalizeSearchText(`${message.name} ${message.body}`);
+      return getReturnedId(await insertMessage.execute({ ...message, searchText }));
+    },
+
+    async saveRegistration(registration) {
+      const searchText = normalizeSearchText(`${registration.name} ${registration.phone}`);
+      return getReturnedId(await insertRegistration.execute({ ...registration, searchText }));
+    },
+
+    async findMessageStatus(serverId) {
+      const [message] = await selectReply.execute({ serverId });
+      if (!message) return null;
+      return { status: message.reply === null ? 'sent' : 'answered', reply: message.reply };
+    },
   };
 }

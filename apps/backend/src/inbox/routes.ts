@@ -7,7 +7,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
 import { sendError } from '../http/errors';
-import { prepareMessageStatusQuery, saveMessage, saveRegistration } from './repository';
+import { createInboxRepository } from './repository';
 
 const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
 
@@ -24,7 +24,7 @@ export const inboxRoutes: FastifyPluginAsyncZod<InboxRouteOptions> = async (
   app,
   { database, writesPerMinute },
 ) => {
-  const readMessageStatus = prepareMessageStatusQuery(database);
+  const inbox = createInboxRepository(database);
   const writeConfig = { rateLimit: { max: writesPerMinute } };
 
   app.addHook('onRequest', async (_request, reply) => {
@@ -35,7 +35,7 @@ export const inboxRoutes: FastifyPluginAsyncZod<InboxRouteOptions> = async (
     '/messages',
     { config: writeConfig, schema: { body: messageRequestSchema } },
     async (request): Promise<SubmissionResponse> => ({
-      serverId: await saveMessage(database, request.body),
+      serverId: await inbox.saveMessage(request.body),
     }),
   );
 
@@ -45,7 +45,7 @@ export const inboxRoutes: FastifyPluginAsyncZod<InboxRouteOptions> = async (
     async (request, reply) => {
       const { serverId } = request.params;
       const isUuid = uuidSchema.safeParse(serverId).success;
-      const messageStatus = isUuid ? await readMessageStatus(serverId) : null;
+      const messageStatus = isUuid ? await inbox.findMessageStatus(serverId) : null;
       return messageStatus ?? sendError(reply, 404, 'No message has this serverId');
     },
   );
@@ -57,7 +57,7 @@ export const inboxRoutes: FastifyPluginAsyncZod<InboxRouteOptions> = async (
       schema: { body: createRegistrationRequestSchema(getLatestCurrentYear) },
     },
     async (request): Promise<SubmissionResponse> => ({
-      serverId: await saveRegistration(database, request.body),
+      serverId: await inbox.saveRegistration(request.body),
     }),
   );
 };
