@@ -1,0 +1,3 @@
+export * from './log-entries';
+export * from './profiles';
+export * from './settings';

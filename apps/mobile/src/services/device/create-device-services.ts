@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { reloadAppAsync } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { AppState, I18nManager } from 'react-native';
+import type { HapticKind, KeyValueStorage, LayoutDirection, Services } from '../services';
+import { openDeviceSqlConnection } from './sql-connection';
+
+const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
+  save: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+  selection: selectionAsync,
+};
+
+const keyValueStorage: KeyValueStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  // On iOS, AsyncStorage.clear rejects when its storage directory is already gone.
+  clear: async () => AsyncStorage.multiRemove(await AsyncStorage.getAllKeys()),
+};
+
+const layoutDirection: LayoutDirection = {
+  isRtl: () => I18nManager.isRTL,
+  setRtl(isRtl) {
+    I18nManager.allowRTL(isRtl);
+    I18nManager.forceRTL(isRtl);
+  },
+  reloadApp: () => reloadAppAsync('Layout direction changed'),
+};
+
+export function createDeviceServices(): Services {
+  // The default reachability check requests a Google host on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    openSqlConnection: openDeviceSqlConnection,
+    keyValueStorage,
+    httpClient: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    layoutDirection,
+    getNowMs: () => Date.now(),
+    createId: randomUUID,
+    getDeviceLanguageCode: () => getLocales()[0].languageCode,
+    subscribeToNetwork: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    subscribeToForeground(listener) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state === 'active'),
+      );
+      return () => subscription.remove();
+    },
+    async openUrl(url) {
+      await openURL(url);
+    },
+    playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+    // A Drizzle error's message lists the query's parameters, which are health values.
+    logError: (error) => console.warn(error instanceof DrizzleQueryError ? error.cause : error),
+  };
+}

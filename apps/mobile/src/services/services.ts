@@ -1,0 +1,49 @@
+import type { AxiosInstance } from 'axios';
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+export type SqlConnection = {
+  /** Runs one or more statements that take no parameters. */
+  execute: (sql: string) => Promise<void>;
+  /** Runs one statement and returns its rows as arrays of column values. */
+  query: (sql: string, parameters: SqlValue[]) => Promise<SqlValue[][]>;
+};
+
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  clear: () => Promise<void>;
+};
+
+export type LayoutDirection = {
+  isRtl: () => boolean;
+  /** Stores the direction, which takes effect at the next launch or `reloadApp`. */
+  setRtl: (isRtl: boolean) => void;
+  reloadApp: () => Promise<void>;
+};
+
+export type HapticKind = 'save' | 'warning' | 'selection';
+
+/** Everything that the app uses outside its own JavaScript. The entry point supplies it. */
+export type Services = {
+  openSqlConnection: () => Promise<SqlConnection>;
+  keyValueStorage: KeyValueStorage;
+  httpClient: AxiosInstance;
+  layoutDirection: LayoutDirection;
+  getNowMs: () => number;
+  /** Returns a random UUID. */
+  createId: () => string;
+  getDeviceLanguageCode: () => string | null;
+  /** Calls `listener` with the current state, then on every change. */
+  subscribeToNetwork: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  /** Opens `url` in the system browser; rejects when it cannot. */
+  openUrl: (url: string) => Promise<void>;
+  playHaptic: (kind: HapticKind) => void;
+  /** Writes the cause of a failure that the user is shown to the device's own log. */
+  logError: (error: unknown) => void;
+};
