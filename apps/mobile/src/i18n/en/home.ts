@@ -1,0 +1,16 @@
+export const home = {
+  settings: 'Settings',
+  offlineDescription: 'The calculator, log and foods still work.',
+  treatLow: 'Low glucose? Treat it now',
+  lastReading: 'Last reading · %{age}',
+  lastRapid: 'Last rapid dose',
+  lastBasal: 'Last basal dose',
+  activeInsulin: 'Active insulin',
+  activeInsulinCaption: 'from the log',
+  notLogged: 'not logged',
+  empty: {
+    title: 'How is glucose today?',
+    description: 'Log a reading and it appears here, with the latest doses.',
+    action: 'Log a reading',
+  },
+};

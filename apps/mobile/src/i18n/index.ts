@@ -1,0 +1,5 @@
+export * from './bidi';
+export * from './format-date';
+export * from './language';
+export * from './translator';
+export * from './use-translation';

@@ -1,0 +1,9 @@
+export const LANGUAGES = ['ar', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', en: 'English' };
+
+export function isRtlLanguage(language: Language): boolean {
+  return language === 'ar';
+}
