@@ -1,0 +1,23 @@
+import { DEFAULT_DOSE_INCREMENT, LIMITS } from '@miqdar/clinical';
+import type { Profile } from '../../database/schema';
+
+export function createProfile(id: string, nowMs: number): Profile {
+  return {
+    id,
+    name: '',
+    tdd: null,
+    carbRatio: null,
+    isf: null,
+    raiseFactor: null,
+    targetLow: LIMITS.targetLow.defaultValue,
+    targetDefault: LIMITS.targetDefault.defaultValue,
+    targetHigh: LIMITS.targetHigh.defaultValue,
+    doseIncrementUnits: DEFAULT_DOSE_INCREMENT,
+    insulinDurationMinutes: LIMITS.insulinDurationHours.defaultValue * 60,
+    doctorLowCarbsG: null,
+    ratioPeriods: [],
+    emergencyContacts: [],
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  };
+}

@@ -1,0 +1,33 @@
+import {
+  combineReducers,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Database } from '../database/database';
+import type { Services } from '../services/services';
+import { logSlice } from './log/slice';
+import { preferencesSlice } from './preferences/slice';
+import { profileSlice } from './profile/slice';
+import { sessionSlice } from './session/slice';
+import { settingsSlice } from './settings/slice';
+
+export const dataReducer = combineReducers({
+  log: logSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  profiles: profileSlice.reducer,
+  session: sessionSlice.reducer,
+  settings: settingsSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof dataReducer>;
+export type ThunkExtra = Services & { database: Database };
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+/** A thunk dispatches only after its write commits, and rejects when the write fails. */
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;

@@ -1,0 +1,10 @@
+import type { Services, Unsubscribe } from '../services/services';
+import type { AppStore } from './create-store';
+
+const BACKGROUND_TASKS: ((store: AppStore, services: Services) => Unsubscribe)[] = [];
+
+/** Starts the tasks that run while setup is complete. "Delete all my data" stops them. */
+export function startBackgroundTasks(store: AppStore, services: Services): Unsubscribe {
+  const stopFunctions = BACKGROUND_TASKS.map((startTask) => startTask(store, services));
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}

@@ -1,0 +1,11 @@
+import { allDataDeleted } from '../data/session/actions';
+import { loadStoredData } from '../data/session/thunks';
+import type { AppThunk } from '../data/state';
+
+export function deleteAllData(): AppThunk {
+  return async (dispatch, _getState, extra) => {
+    await extra.keyValueStorage.clear();
+    await extra.database.erase();
+    dispatch(allDataDeleted(await loadStoredData(extra)));
+  };
+}
