@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { OfflineBanner } from '../../components/offline-banner';
+import { RestartBanner } from '../../components/restart-banner';
+import { useTranslation } from '../../i18n';
+import { Banner, IconButton, Logo, Screen, ScreenBody, Text } from '../../ui';
+import { SectionGrid } from './section-grid';
+import { StatusCard } from './status-card';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <View className="min-h-[60px] flex-row items-center gap-1.5 px-screen">
+        <Logo size={34} />
+        <Text role="heading" size="title" weight="bold" color="primary" className="grow">
+          {t('common.appName')}
+        </Text>
+        <IconButton
+          icon="settings"
+          label={t('home.settings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      <ScreenBody>
+        <RestartBanner />
+        <OfflineBanner description={t('home.offlineDescription')} />
+        <StatusCard />
+        <Banner
+          tone="low"
+          icon="lowGlucose"
+          title={t('home.treatLow')}
+          onPress={() => router.navigate('/calculator/low')}
+        />
+        <SectionGrid />
+      </ScreenBody>
+    </Screen>
+  );
+}

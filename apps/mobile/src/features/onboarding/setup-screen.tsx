@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../data/hooks';
+import { selectPreferences } from '../../data/preferences/slice';
+import { changeLanguage } from '../../data/preferences/thunks';
+import { completeSetup } from '../../data/session/thunks';
+import { selectExchangeGrams, selectGlucoseUnit } from '../../data/settings/slice';
+import type { Language } from '../../i18n';
+import { DisclaimerStep } from './disclaimer-step';
+import { UnitsStep, type UnitChoices } from './units-step';
+import { WelcomeStep } from './welcome-step';
+
+type Step = 'welcome' | 'units' | 'disclaimer';
+
+export function SetupScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { isLanguageChosen } = useAppSelector(selectPreferences);
+  const unitPref = useAppSelector(selectGlucoseUnit);
+  const exchangeGrams = useAppSelector(selectExchangeGrams);
+  // Choosing a language can reload the app, after which setup resumes at the next step.
+  const [step, setStep] = useState<Step>(isLanguageChosen ? 'units' : 'welcome');
+  const [choices, setChoices] = useState<UnitChoices>({ unitPref, exchangeGrams });
+
+  async function chooseLanguage(language: Language): Promise<void> {
+    await dispatch(changeLanguage(language));
+    setStep('units');
+  }
+
+  function chooseUnits(newChoices: UnitChoices): void {
+    setChoices(newChoices);
+    setStep('disclaimer');
+  }
+
+  switch (step) {
+    case 'welcome':
+      return <WelcomeStep onChooseLanguage={chooseLanguage} />;
+    case 'units':
+      return (
+        <UnitsStep
+          initialChoices={choices}
+          onBack={() => setStep('welcome')}
+          onContinue={chooseUnits}
+        />
+      );
+    case 'disclaimer':
+      return (
+        <DisclaimerStep
+          onBack={() => setStep('units')}
+          onAccept={() => dispatch(completeSetup(choices))}
+        />
+      );
+  }
+}
