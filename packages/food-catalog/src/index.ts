@@ -19,7 +19,8 @@ export {
   type Portion,
   type Serving,
 } from './portions';
-export { createFoodIndex, searchFoods, type FoodIndex, type SearchOptions } from './search';
+export { createFoodIndex, type FoodIndex } from './search/food-index';
+export { searchFoods, type SearchOptions } from './search/search-foods';
 export { findSourceCredit, SOURCE_CREDITS, type SourceCredit } from './source-credits';
 export {
   calculateLabelServing,
