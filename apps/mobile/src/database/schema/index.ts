@@ -1,3 +1,4 @@
 export * from './log-entries';
 export * from './profiles';
 export * from './settings';
+export * from './feed';
