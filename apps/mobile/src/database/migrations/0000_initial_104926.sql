@@ -42,3 +42,44 @@ CREATE TABLE `device_settings` (
 	`active_profile_id` text NOT NULL,
 	FOREIGN KEY (`active_profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE no action
 );
+--> statement-breakpoint
+CREATE TABLE `article_bodies` (
+	`article_id` text PRIMARY KEY NOT NULL,
+	`search_text` text NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `articles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`category` text NOT NULL,
+	`language` text,
+	`published_at` integer NOT NULL,
+	`word_count` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `articles_published_at` ON `articles` (`published_at`,`id`);--> statement-breakpoint
+CREATE TABLE `bookmarks` (
+	`article_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `feed_meta` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`next_since` text,
+	`last_sync_at` integer,
+	`meter_shop_url` text,
+	`meter_text` text NOT NULL,
+	`meter_text_en` text
+);
+--> statement-breakpoint
+CREATE TABLE `videos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`url` text NOT NULL,
+	`thumb_url` text NOT NULL,
+	`duration_sec` real NOT NULL,
+	`language` text,
+	`published_at` integer NOT NULL
+);
