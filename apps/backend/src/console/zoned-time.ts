@@ -13,7 +13,10 @@ export type DateFormatters = Record<
 >;
 
 const LOCAL_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$/;
-const LOCALES: Record<ContentLanguage, string> = { ar: 'ar-u-ca-gregory-nu-latn', en: 'en-GB' };
+export const DATE_LOCALES: Record<ContentLanguage, string> = {
+  ar: 'ar-u-ca-gregory-nu-latn',
+  en: 'en-GB',
+};
 
 function parsePlainDateTime(text: string): Temporal.PlainDateTime | null {
   if (!LOCAL_TIME_PATTERN.test(text)) return null;
@@ -44,7 +47,7 @@ export function convertToLocalTime(instant: Date, timeZone: string): Temporal.Pl
 
 export function createDateFormatters(language: ContentLanguage, timeZone: string): DateFormatters {
   const createFormatter = (options: Intl.DateTimeFormatOptions): ((instant: Date) => string) =>
-    new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone }).format;
+    new Intl.DateTimeFormat(DATE_LOCALES[language], { ...options, timeZone }).format;
   const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const dateTime = { ...date, hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
   return {

@@ -7,7 +7,7 @@ import type { FoodEntry, FoodList } from './food-list';
 /** A reason to ask for confirmation before a change is published. */
 export type FoodWarning =
   | { kind: 'largeChange'; basis: 'serving' | 'per100G'; beforeG: number; afterG: number }
-  | { kind: 'renamed' }
+  | { kind: 'renamed' | 'republished' }
   | { kind: 'duplicateName'; existingFood: FoodInput };
 
 export type FoodChange = {

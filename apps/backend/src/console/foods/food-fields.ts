@@ -21,8 +21,10 @@ export type FoodFields = Pick<FoodInput, FoodFieldName>;
 const MAX_TEXT_LENGTH = 120;
 const MAX_SERVING_G = 2000;
 const ARABIC_LETTER_PATTERN = /[\u0621-\u064a]/;
+const GRAM_UNIT = ' ?(?:g|gm|grams?|غ|غم|جم|غرام|جرام)';
+const GRAM_SUFFIX_PATTERN = new RegExp(`${GRAM_UNIT}$`, 'i');
 /** A label that is a weight, as in "100 g", or ends with one in parentheses. */
-const LABEL_WEIGHT_PATTERN = /(?:^|\()([\d.,٫]+) ?(?:g|gm|grams?|غ|غم|جم|غرام|جرام)\)?$/i;
+const LABEL_WEIGHT_PATTERN = new RegExp(`(?:^|\\()([\\d.,٫]+)${GRAM_UNIT}\\)?$`, 'i');
 
 const CATEGORY_IDS_BY_NAME = new Map<string, string>(
   FOOD_CATEGORIES.flatMap(({ id, nameAr, nameEn }) =>
@@ -30,11 +32,11 @@ const CATEGORY_IDS_BY_NAME = new Map<string, string>(
   ),
 );
 
-/** Removes the direction marks and irregular spaces that come with pasted text. */
+/** Removes the direction marks, control characters and irregular spaces of pasted text. */
 export function cleanText(text: string): string {
   return text
     .replace(/[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize('NFC');
 }
@@ -47,8 +49,16 @@ export function getChangedFieldNames(before: FoodFields, after: FoodFields): Foo
   return FOOD_FIELD_NAMES.filter((name) => before[name] !== after[name]);
 }
 
-function parseLabelWeight(servingLabel: string): number | null {
+export function parseLabelWeight(servingLabel: string): number | null {
   return parseDecimal(LABEL_WEIGHT_PATTERN.exec(normalizeDigits(servingLabel))?.[1] ?? '');
+}
+
+function parseGrams(text: string): number | null {
+  return parseDecimal(text.replace(GRAM_SUFFIX_PATTERN, ''));
+}
+
+function hasValidFigures({ issues }: z.core.ParsePayload): boolean {
+  return !issues.some(({ path }) => path?.[0] === 'servingG' || path?.[0] === 'carbsG');
 }
 
 /** Validates the text of the food form and of a CSV row alike. */
@@ -59,7 +69,20 @@ export function createFoodSchema(strings: Strings): z.ZodType<FoodFields> {
     .overwrite(cleanText)
     .pipe(createRequiredTextSchema(strings, MAX_TEXT_LENGTH));
   const arabicTextSchema = requiredSchema.refine(hasArabicLetter, messages.notArabic);
-  const gramsSchema = requiredSchema.transform(parseDecimal).pipe(z.number(messages.notNumber));
+  const gramsSchema = requiredSchema.transform(parseGrams).pipe(z.number(messages.notNumber));
+
+  function checkAgainstServingWeight(food: FoodFields, context: z.RefinementCtx): void {
+    const addError = (name: FoodFieldName, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message });
+
+    if (food.carbsG > food.servingG) addError('carbsG', messages.carbsExceedServing(food.servingG));
+    for (const name of ['servingLabelAr', 'servingLabel'] as const) {
+      const labelWeight = parseLabelWeight(food[name] ?? '');
+      if (labelWeight !== null && labelWeight !== food.servingG) {
+        addError(name, messages.labelWeightMismatch(labelWeight, food.servingG));
+      }
+    }
+  }
 
   return z
     .object({
@@ -70,23 +93,11 @@ export function createFoodSchema(strings: Strings): z.ZodType<FoodFields> {
         .pipe(z.string(messages.unknownCategory)),
       servingLabelAr: arabicTextSchema,
       servingLabel: requiredSchema,
-      servingG: gramsSchema.refine((grams) => grams > 0 && grams <= MAX_SERVING_G, {
-        error: messages.servingOutOfRange(MAX_SERVING_G),
-        abort: true,
-      }),
+      servingG: gramsSchema.refine(
+        (grams) => grams > 0 && grams <= MAX_SERVING_G,
+        messages.servingOutOfRange(MAX_SERVING_G),
+      ),
       carbsG: gramsSchema,
     })
-    .superRefine((food, context) => {
-      const addError = (name: FoodFieldName, message: string): void =>
-        context.addIssue({ code: 'custom', path: [name], message });
-
-      if (food.carbsG > food.servingG)
-        addError('carbsG', messages.carbsExceedServing(food.servingG));
-      for (const name of ['servingLabelAr', 'servingLabel'] as const) {
-        const labelWeight = parseLabelWeight(food[name]);
-        if (labelWeight !== null && labelWeight !== food.servingG) {
-          addError(name, messages.labelWeightMismatch(labelWeight, food.servingG));
-        }
-      }
-    });
+    .superRefine(checkAgainstServingWeight, { when: hasValidFigures });
 }

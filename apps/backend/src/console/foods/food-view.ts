@@ -8,7 +8,7 @@ import {
 } from '@miqdar/food-catalog';
 import { STRINGS } from '../i18n';
 import { calculateCarbsPer100G, type FoodWarning } from './food-changes';
-import type { FoodFields } from './food-fields';
+import { parseLabelWeight, type FoodFields } from './food-fields';
 
 export function getFoodCategoryName(categoryId: string, language: ContentLanguage): string {
   return findFoodCategory(categoryId)?.[language === 'ar' ? 'nameAr' : 'nameEn'] ?? categoryId;
@@ -28,11 +28,12 @@ function describeWarning(warning: FoodWarning, language: ContentLanguage): strin
   switch (warning.kind) {
     case 'largeChange':
       return messages[warning.basis](
-        roundToOneDecimal(warning.beforeG),
-        roundToOneDecimal(warning.afterG),
+        Number(warning.beforeG.toFixed(2)),
+        Number(warning.afterG.toFixed(2)),
       );
     case 'renamed':
-      return messages.renamed;
+    case 'republished':
+      return messages[warning.kind];
     case 'duplicateName':
       return messages.duplicateName(getFoodName(warning.existingFood, language));
   }
@@ -46,6 +47,7 @@ export function createFoodViewHelpers(language: ContentLanguage): object {
     getFoodName: (food: FoodFields) => getFoodName(food, language),
     getServingLabel: (food: FoodFields) =>
       (language === 'ar' && food.servingLabelAr) || food.servingLabel,
+    parseLabelWeight,
     getCarbsPer100G: (food: FoodFields) => roundToOneDecimal(calculateCarbsPer100G(food)),
     getSourceTitle: (food: Food) => getSourceTitle(food, language),
     describeWarning: (warning: FoodWarning) => describeWarning(warning, language),

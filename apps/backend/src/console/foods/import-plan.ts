@@ -119,6 +119,8 @@ function planRows(table: CsvTable, foodList: FoodList, strings: Strings): Import
     cellErrors.push(...listCellErrors(row, table, errors));
     if (form.kind === 'valid') {
       const change = describeFoodChange(entry, form.data, foodList);
+      // An old export still lists a food that was since unpublished, perhaps for a wrong figure.
+      if (change.kind === 'republished') change.warnings.push({ kind: 'republished' });
       if (change.kind !== 'unchanged') changes.push({ ...change, rowNumber });
     }
   }

@@ -5,7 +5,16 @@ import { dirname, join } from 'node:path';
 import { MEDIA_PATH_PREFIX } from '../../feed/media-url';
 import { createStylesheet } from './stylesheet';
 
-const STYLE_FILE_NAMES = ['base', 'layout', 'components', 'forms', 'lists', 'article-editor'];
+const STYLE_FILE_NAMES = [
+  'base',
+  'layout',
+  'components',
+  'forms',
+  'lists',
+  'tables',
+  'videos',
+  'article-editor',
+];
 const FONT_NAMES = ['ibm-plex-sans-arabic', 'inter', 'ibm-plex-mono'];
 const FONT_WEIGHTS = [400, 600, 700];
 

@@ -5,7 +5,7 @@ import { Eta } from 'eta';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { join } from 'node:path';
 import { STRINGS, type Strings } from '../i18n';
-import { createDateFormatters } from '../zoned-time';
+import { createDateFormatters, DATE_LOCALES } from '../zoned-time';
 import { FONT_STYLESHEET_URLS } from './assets';
 import { findOption, readTextFields } from './forms';
 
@@ -86,6 +86,7 @@ export async function registerRendering(server: FastifyInstance, timeZone: strin
     reply.header('Cache-Control', 'no-store');
     reply.locals = {
       ...dateFormatters[request.language],
+      dateLocale: DATE_LOCALES[request.language],
       strings: request.strings,
       language: request.language,
       theme: resolvePreference(reply, 'theme', THEMES) ?? 'system',

@@ -10,7 +10,9 @@ const en = {
   status: 'Status',
   all: 'All',
   selectPlaceholder: 'Choose…',
+  dropFileHint: 'or drop it here',
   actions: {
+    chooseFile: 'Choose a file',
     back: 'Back',
     cancel: 'Cancel',
     search: 'Search',
@@ -87,7 +89,9 @@ const ar: typeof en = {
   status: 'الحالة',
   all: 'الكل',
   selectPlaceholder: 'اختيار…',
+  dropFileHint: 'أو إفلاته هنا',
   actions: {
+    chooseFile: 'اختيار ملف',
     back: 'رجوع',
     cancel: 'إلغاء',
     search: 'بحث',

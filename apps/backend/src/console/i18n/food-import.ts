@@ -60,6 +60,7 @@ const en = {
   },
   warningsTitle: 'Check these first',
   changesTitle: 'Changes',
+  previousValue: 'was',
   confirmationLabel: 'I checked each row under “Check these first” against its source.',
   confirmationRequired: 'Nothing was imported. Check the marked rows, then tick the confirmation.',
   stalePreview:
@@ -129,6 +130,7 @@ const ar: typeof en = {
   },
   warningsTitle: 'تحتاج إلى تحقق',
   changesTitle: 'التغييرات',
+  previousValue: 'كان',
   confirmationLabel: 'راجعتُ كل صف في «تحتاج إلى تحقق» على مصدره.',
   confirmationRequired: 'لم يُستورد شيء. يُرجى مراجعة الصفوف المحددة ثم وضع علامة التأكيد.',
   stalePreview: 'لم يُستورد شيء: تغيّر بعض هذه الأطعمة بعد المعاينة. يُرجى مراجعة المعاينة الجديدة.',

@@ -10,6 +10,12 @@ const en = {
     unpublished: 'Withdrawn',
   },
   create: 'Add a food',
+  guideTitle: 'Before you add it',
+  guideRules: [
+    'Search first: the food may be there under another name.',
+    'Take the figure from a composition table or the package label.',
+    'Say in the name whether it is cooked or raw.',
+  ],
   gramUnit: 'g',
   carbs: 'carbs',
   // These are also the headings of the CSV file.
@@ -40,6 +46,7 @@ const en = {
       `Carbs per serving change by more than 25%, from ${beforeG} g to ${afterG} g.`,
     per100G: (beforeG: number, afterG: number) =>
       `Carbs in 100 g change by more than 25%, from ${beforeG} g to ${afterG} g.`,
+    republished: 'This food was withdrawn. The import would put it back on phones.',
     renamed: 'Both names change. Make sure that this is still the same food.',
     duplicateName: (name: string) =>
       `“${name}” already has one of these names, so parents would find both. To change its figure, correct that food instead.`,
@@ -47,7 +54,7 @@ const en = {
   errors: {
     notArabic: 'Write this in Arabic letters.',
     notNumber:
-      'Enter a number such as 44.2, with at most two decimals and no sign, unit or thousands separator.',
+      'Enter grams as a number such as 44.2, with at most two decimals and no thousands separator.',
     unknownCategory: 'This is not one of the app’s categories.',
     servingOutOfRange: (maxG: number) => `A serving weighs more than 0 g and at most ${maxG} g.`,
     carbsExceedServing: (servingG: number) =>
@@ -66,6 +73,12 @@ const ar: typeof en = {
   allCategories: 'كل التصنيفات',
   statuses: { bundled: 'أصلي', corrected: 'مصحَّح', added: 'مضاف', unpublished: 'مسحوب' },
   create: 'إضافة طعام',
+  guideTitle: 'قبل الإضافة',
+  guideRules: [
+    'يُرجى البحث أولًا، فقد يكون الطعام موجودًا باسم آخر.',
+    'يؤخذ الرقم من جدول لمكونات الأغذية أو من بطاقة العبوة.',
+    'يُذكر في الاسم إن كان مطبوخًا أو نيئًا.',
+  ],
   gramUnit: 'غ',
   carbs: 'كربوهيدرات',
   fields: {
@@ -95,14 +108,14 @@ const ar: typeof en = {
       `تتغير كربوهيدرات الحصة بأكثر من 25%، من ${beforeG} غ إلى ${afterG} غ.`,
     per100G: (beforeG, afterG) =>
       `تتغير الكربوهيدرات في كل 100 غ بأكثر من 25%، من ${beforeG} غ إلى ${afterG} غ.`,
+    republished: 'سبق سحب هذا الطعام، وسيعيده الاستيراد إلى الهواتف.',
     renamed: 'يتغير الاسمان معًا. يُرجى التأكد من أنه الطعام نفسه.',
     duplicateName: (name) =>
       `«${name}» يحمل أحد هذين الاسمين، فسيظهر الطعامان معًا للأهل. لتغيير رقمه يُصحَّح ذلك الطعام نفسه.`,
   },
   errors: {
     notArabic: 'يُرجى الكتابة بحروف عربية.',
-    notNumber:
-      'يُرجى إدخال رقم مثل 44.2، بمنزلتين عشريتين على الأكثر، دون إشارة أو وحدة أو فاصل آلاف.',
+    notNumber: 'يُرجى إدخال عدد الغرامات، مثل 44.2، بمنزلتين عشريتين على الأكثر ودون فاصل آلاف.',
     unknownCategory: 'هذا ليس من تصنيفات التطبيق.',
     servingOutOfRange: (maxG) => `يجب أن يكون وزن الحصة أكبر من 0 وألا يتجاوز ${maxG} غ.`,
     carbsExceedServing: (servingG) =>

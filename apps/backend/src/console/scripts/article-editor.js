@@ -36,6 +36,19 @@ function applyLanguage() {
   }
 }
 
+/** The input orders day and month by the browser's locale, so the date is repeated in words. */
+function showPublishTime() {
+  const label = document.getElementById('publish-time-text');
+  label.hidden = publishAt.value === '';
+  // valueAsNumber treats the typed time as UTC, so formatting it in UTC leaves it unchanged.
+  label.textContent = new Date(publishAt.valueAsNumber).toLocaleString(label.dataset.locale, {
+    dateStyle: 'full',
+    timeStyle: 'short',
+    hourCycle: 'h12',
+    timeZone: 'UTC',
+  });
+}
+
 /** Unlike setRangeText, insertText keeps the undo history and fires an input event. */
 function replaceRange(start, end, text) {
   bodyMarkdown.focus();
@@ -76,12 +89,16 @@ bodyMarkdown.addEventListener('input', () => {
   previewTimer = setTimeout(updatePreview, PREVIEW_DELAY_MS);
 });
 
-// Enter would otherwise press "Save draft" and discard the chosen time.
-publishAt?.addEventListener('keydown', (event) => {
-  if (event.key !== 'Enter') return;
-  event.preventDefault();
-  form.requestSubmit(form.querySelector('button[value="schedule"]'));
-});
+if (publishAt) {
+  showPublishTime();
+  publishAt.addEventListener('input', showPublishTime);
+  // Enter would otherwise press "Save draft" and discard the chosen time.
+  publishAt.addEventListener('keydown', (event) => {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    form.requestSubmit(form.querySelector('button[value="schedule"]'));
+  });
+}
 
 previewBody.addEventListener('click', ({ target }) => {
   target.closest('a')?.setAttribute('target', '_blank');

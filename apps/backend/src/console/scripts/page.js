@@ -13,6 +13,11 @@ function removeSingleUseParameters() {
   if (url.href !== location.href) history.replaceState(null, '', url);
 }
 
+export function showFileName(input) {
+  const label = document.getElementById(`${input.name}-file-name`);
+  label.textContent = input.files[0]?.name ?? label.dataset.placeholder;
+}
+
 function checkFileSize(input) {
   const isTooLarge = input.files[0]?.size > input.dataset.maxMegabytes * BYTES_PER_MEGABYTE;
   const error = document.getElementById(`${input.name}-error`);
@@ -20,6 +25,7 @@ function checkFileSize(input) {
   error.hidden = !isTooLarge;
   input.setAttribute('aria-invalid', isTooLarge);
   if (isTooLarge) input.value = '';
+  showFileName(input);
 }
 
 function isSubmitting() {

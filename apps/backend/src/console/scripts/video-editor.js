@@ -1,4 +1,4 @@
-import { focusInvalidField, navigateAfterSave } from './page.js';
+import { focusInvalidField, navigateAfterSave, showFileName } from './page.js';
 
 function getForm() {
   return document.getElementById('video-form');
@@ -22,7 +22,11 @@ function showVideo(sourceUrl) {
 function showValidationErrors(responseDocument) {
   const fileInputs = getForm().querySelectorAll('input[type="file"]');
   document.querySelector('main').replaceWith(responseDocument.querySelector('main'));
-  for (const { name, files } of fileInputs) getForm().elements[name].files = files;
+  for (const { name, files } of fileInputs) {
+    const input = getForm().elements[name];
+    input.files = files;
+    showFileName(input);
+  }
   const [videoFile] = getForm().elements.videoFile.files;
   if (videoFile) showVideo(URL.createObjectURL(videoFile));
   focusInvalidField();

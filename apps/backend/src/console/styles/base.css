@@ -105,7 +105,7 @@ textarea {
 }
 
 .figure {
-  font-family: 'IBM Plex Mono', monospace;
+  font-family: 'IBM Plex Mono', 'IBM Plex Sans Arabic', monospace;
   font-weight: 600;
 }
 

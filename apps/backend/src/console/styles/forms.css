@@ -28,7 +28,8 @@
   color: var(--color-text-secondary);
 }
 
-.control[aria-invalid='true'] {
+.control[aria-invalid='true'],
+.control.file-picker:has([aria-invalid='true']) {
   border-color: var(--color-low);
   outline-color: var(--color-low);
 }
@@ -44,29 +45,37 @@ textarea.control {
 }
 
 /* Unlike dir="auto", this keeps an empty control in the page's direction. */
-.control:not([dir], .figure, select) {
+.control:is(input, textarea):not([dir], .figure) {
   unicode-bidi: plaintext;
 }
 
-.control[type='file'] {
+.file-picker {
+  position: relative;
+  display: flex;
+  align-items: center;
   padding: var(--spacing-gap);
   border-style: dashed;
   background: var(--color-surface-alt);
   color: var(--color-text-secondary);
-  cursor: pointer;
+  gap: var(--spacing-gap);
+  overflow-wrap: anywhere;
 }
 
-.control::file-selector-button {
-  min-height: var(--spacing-touch);
-  padding-inline: var(--spacing-card);
-  border: 0;
-  border-radius: var(--radius-pill);
-  margin-inline-end: var(--spacing-gap);
-  background: var(--color-primary-container);
-  color: var(--color-primary);
+.file-picker .button {
+  flex: none;
+}
+
+/* The input's own text follows the browser's language, so it lies transparent over ours. */
+.file-picker input {
+  position: absolute;
+  height: 100%;
   cursor: pointer;
-  font: inherit;
-  font-weight: 600;
+  inset: 0;
+  opacity: 0;
+}
+
+.file-picker:has(:focus-visible) {
+  outline: 2px solid var(--color-primary);
 }
 
 .select,
@@ -109,6 +118,10 @@ textarea.control {
   color: var(--color-low);
   font-size: var(--font-size-label);
   font-weight: 600;
+}
+
+.field-error:not([hidden]) + .secondary {
+  display: none;
 }
 
 .warning-panel {
@@ -168,4 +181,15 @@ textarea.control {
 progress {
   width: 100%;
   accent-color: var(--color-primary);
+}
+
+@media (max-width: 36rem) {
+  .search {
+    flex-basis: 60%;
+  }
+
+  .search-form .select {
+    flex: 1 1 40%;
+    order: 1;
+  }
 }

@@ -48,82 +48,13 @@
 
 .row-figure {
   min-width: 4.5rem;
+  line-height: 1.3;
   text-align: end;
   white-space: nowrap;
 }
 
 .row-figure .figure {
   font-size: var(--font-size-heading);
-}
-
-.table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-.table th,
-.table td {
-  padding: var(--spacing-gap) 10px;
-  text-align: start;
-}
-
-.table td {
-  overflow-wrap: anywhere;
-}
-
-.table th {
-  color: var(--color-text-secondary);
-  font-size: var(--font-size-label);
-  font-weight: 600;
-}
-
-.table tr > :first-child {
-  padding-inline-start: 20px;
-}
-
-.table tr > :last-child {
-  padding-inline-end: 20px;
-}
-
-.table .table-actions {
-  position: relative;
-  text-align: end;
-}
-
-.table del {
-  display: block;
-  color: var(--color-text-secondary);
-  font-size: var(--font-size-label);
-}
-
-.table ins {
-  color: var(--color-primary);
-  font-weight: 600;
-  text-decoration: none;
-}
-
-.change-table {
-  table-layout: fixed;
-}
-
-.change-table th:first-child {
-  width: 4.5rem;
-}
-
-.change-table th:nth-child(2) {
-  width: 26%;
-}
-
-.change-table .figure {
-  font-size: var(--font-size-heading);
-}
-
-.table tbody .table-note {
-  border: 0;
-}
-
-.table .table-note td {
-  padding-top: 0;
 }
 
 .checklist {
@@ -168,67 +99,6 @@
   visibility: hidden;
 }
 
-.video-grid {
-  display: grid;
-  padding: 0;
-  gap: var(--spacing-card);
-  grid-template-columns: repeat(auto-fill, minmax(16rem, 1fr));
-  list-style: none;
-}
-
-.video-card {
-  display: flex;
-  height: 100%;
-  flex-direction: column;
-  padding: var(--spacing-gap);
-  color: inherit;
-  gap: 10px;
-  overflow-wrap: anywhere;
-  text-decoration: none;
-}
-
-.video-card:hover {
-  background: var(--color-surface-alt);
-}
-
-.video-card .cluster {
-  margin-top: auto;
-}
-
-.thumbnail {
-  position: relative;
-  display: grid;
-  width: 100%;
-  overflow: hidden;
-  border-radius: var(--radius-tile);
-  aspect-ratio: 16 / 9;
-  place-items: center;
-}
-
-video.thumbnail {
-  background: var(--color-video-background);
-}
-
-.thumbnail .icon {
-  width: 44px;
-  height: 44px;
-}
-
-.thumbnail img {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  object-fit: cover;
-}
-
-.thumbnail .badge {
-  position: absolute;
-  background: var(--color-video-background);
-  color: var(--color-on-brand);
-  inset-block-end: 8px;
-  inset-inline-end: 8px;
-}
-
 @media (max-width: 52rem) {
   .row {
     padding-inline: 14px;
@@ -245,32 +115,10 @@ video.thumbnail {
     -webkit-line-clamp: 2;
     white-space: normal;
   }
+}
 
-  .table thead {
+@media (max-width: 26rem) {
+  .row .tile {
     display: none;
-  }
-
-  .table tbody tr {
-    display: grid;
-    padding: var(--spacing-gap) var(--spacing-card);
-  }
-
-  .table tbody tr:first-child {
-    border: 0;
-  }
-
-  .table tbody tr > td {
-    display: flex;
-    justify-content: space-between;
-    padding: 4px 0;
-    gap: var(--spacing-card);
-    text-align: end;
-  }
-
-  .table td::before {
-    flex: none;
-    color: var(--color-text-secondary);
-    content: attr(data-label);
-    font-size: var(--font-size-label);
   }
 }

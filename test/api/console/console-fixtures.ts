@@ -1,0 +1,19 @@
+import { test as baseTest } from 'vitest';
+import { startBackend } from '../start-backend';
+import { createConsoleClient } from './console-client';
+import { startTestConsole } from './start-test-console';
+
+/** Gives each test the API and the console on a new database. */
+export const test = baseTest
+  .extend('backendOptions', { hasSampleContent: false })
+  .extend('backend', async ({ backendOptions }, { onCleanup }) => {
+    const backend = await startBackend(backendOptions);
+    onCleanup(backend.close);
+    return backend;
+  })
+  .extend('accessUrl', async ({ backend }, { onCleanup }) => {
+    const { accessUrl, close } = await startTestConsole(backend);
+    onCleanup(close);
+    return accessUrl;
+  })
+  .extend('client', ({ accessUrl }) => createConsoleClient(accessUrl));
