@@ -80,6 +80,7 @@ export class FakeDevice {
       subscribeToForeground: (listener) => this.subscribe('foreground', listener),
       openUrl: async (url) => void this.openedUrls.push(url),
       playHaptic: (kind) => void this.playedHaptics.push(kind),
+      startSystemTimer: null,
       logError: (error) => void this.loggedErrors.push(error),
     };
   }

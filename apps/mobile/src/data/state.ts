@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Database } from '../database/database';
 import type { Services } from '../services/services';
+import { doseDraftSlice } from './dose-draft/slice';
 import { logSlice } from './log/slice';
 import { preferencesSlice } from './preferences/slice';
 import { profileSlice } from './profile/slice';
@@ -13,6 +14,7 @@ import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 
 export const dataReducer = combineReducers({
+  doseDraft: doseDraftSlice.reducer,
   log: logSlice.reducer,
   preferences: preferencesSlice.reducer,
   profiles: profileSlice.reducer,

@@ -44,6 +44,8 @@ export type Services = {
   /** Opens `url` in the system browser; rejects when it cannot. */
   openUrl: (url: string) => Promise<void>;
   playHaptic: (kind: HapticKind) => void;
+  /** Starts a timer in the phone's clock app. Null on iOS, where the app sets none. */
+  startSystemTimer: ((durationSeconds: number, label: string) => Promise<void>) | null;
   /** Writes the cause of a failure that the user is shown to the device's own log. */
   logError: (error: unknown) => void;
 };

@@ -10,6 +10,7 @@ import { getLocales } from 'expo-localization';
 import { AppState, I18nManager } from 'react-native';
 import type { HapticKind, KeyValueStorage, LayoutDirection, Services } from '../services';
 import { openDeviceSqlConnection } from './sql-connection';
+import { startSystemTimer } from './system-timer';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   save: () => notificationAsync(NotificationFeedbackType.Success),
@@ -58,6 +59,7 @@ export function createDeviceServices(): Services {
       await openURL(url);
     },
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+    startSystemTimer,
     // A Drizzle error's message lists the query's parameters, which are health values.
     logError: (error) => console.warn(error instanceof DrizzleQueryError ? error.cause : error),
   };
