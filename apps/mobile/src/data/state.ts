@@ -7,6 +7,7 @@ import {
 import type { Database } from '../database/database';
 import type { Services } from '../services/services';
 import { doseDraftSlice } from './dose-draft/slice';
+import { foodsSlice } from './foods/slice';
 import { logSlice } from './log/slice';
 import { preferencesSlice } from './preferences/slice';
 import { profileSlice } from './profile/slice';
@@ -15,6 +16,7 @@ import { settingsSlice } from './settings/slice';
 
 export const dataReducer = combineReducers({
   doseDraft: doseDraftSlice.reducer,
+  foods: foodsSlice.reducer,
   log: logSlice.reducer,
   preferences: preferencesSlice.reducer,
   profiles: profileSlice.reducer,

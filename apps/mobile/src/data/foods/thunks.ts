@@ -1,0 +1,114 @@
+import { freeze } from '@reduxjs/toolkit';
+import type { Transaction } from '../../database/database';
+import type { SavedMeal, UserFood } from '../../database/schema';
+import type { AppThunk, ThunkExtra } from '../state';
+import { loadCatalogFoods } from './catalog-repository';
+import { RECENT_FOOD_MAX_COUNT } from './limits';
+import {
+  deleteFavorite,
+  deleteSavedMeal,
+  deleteUserFood,
+  findFavoriteIds,
+  findRecentIds,
+  findSavedMeals,
+  findUserFoods,
+  insertFavorite,
+  replaceRecentIds,
+  upsertSavedMeal,
+  upsertUserFood,
+} from './repository';
+import {
+  libraryChanged,
+  libraryFailed,
+  libraryLoaded,
+  libraryRequested,
+  type FoodLibrary,
+} from './slice';
+
+/** Without `id`, a new record is created. */
+type RecordFields<Row> = Omit<Row, 'id' | 'updatedAt'> & { id?: string };
+
+export type UserFoodFields = RecordFields<UserFood>;
+
+export function loadFoodLibrary(): AppThunk {
+  return async (dispatch, _getState, { database, logError }) => {
+    dispatch(libraryRequested());
+    try {
+      const library = await database.transaction(async (transaction) => ({
+        // Immer skips a frozen array instead of visiting every field of every food.
+        catalogFoods: freeze(await loadCatalogFoods(transaction)),
+        userFoods: await findUserFoods(transaction),
+        savedMeals: await findSavedMeals(transaction),
+        favoriteIds: await findFavoriteIds(transaction),
+        recentIds: await findRecentIds(transaction),
+      }));
+      dispatch(libraryLoaded(library));
+    } catch (error) {
+      logError(error);
+      dispatch(libraryFailed());
+    }
+  };
+}
+
+export function saveUserFood({ id, ...fields }: UserFoodFields): AppThunk {
+  return writeLibrary(async (transaction, { createId, getNowMs }) => {
+    await upsertUserFood(transaction, { ...fields, id: id ?? createId(), updatedAt: getNowMs() });
+    return { userFoods: await findUserFoods(transaction) };
+  });
+}
+
+export function removeUserFood(foodId: string): AppThunk {
+  return writeLibrary(async (transaction) => {
+    await deleteUserFood(transaction, foodId);
+    return {
+      userFoods: await findUserFoods(transaction),
+      favoriteIds: await findFavoriteIds(transaction),
+      recentIds: await findRecentIds(transaction),
+    };
+  });
+}
+
+export function saveMeal({ id, ...fields }: RecordFields<SavedMeal>): AppThunk {
+  return writeLibrary(async (transaction, { createId, getNowMs }) => {
+    await upsertSavedMeal(transaction, { ...fields, id: id ?? createId(), updatedAt: getNowMs() });
+    return { savedMeals: await findSavedMeals(transaction) };
+  });
+}
+
+export function removeSavedMeal(mealId: string): AppThunk {
+  return writeLibrary(async (transaction) => {
+    await deleteSavedMeal(transaction, mealId);
+    return { savedMeals: await findSavedMeals(transaction) };
+  });
+}
+
+export function setFavorite(foodId: string, isFavorite: boolean): AppThunk {
+  return writeLibrary(async (transaction, { getNowMs }) => {
+    if (isFavorite) {
+      await insertFavorite(transaction, { id: foodId, updatedAt: getNowMs() });
+    } else {
+      await deleteFavorite(transaction, foodId);
+    }
+    return { favoriteIds: await findFavoriteIds(transaction) };
+  });
+}
+
+/** Logs a failure instead of rejecting: a full disk must not interrupt a dose. */
+export function addRecentFood(foodId: string): AppThunk {
+  const writeRecentIds = writeLibrary(async (transaction) => {
+    const otherIds = (await findRecentIds(transaction)).filter((id) => id !== foodId);
+    const recentIds = [foodId, ...otherIds].slice(0, RECENT_FOOD_MAX_COUNT);
+    await replaceRecentIds(transaction, recentIds);
+    return { recentIds };
+  });
+  return (dispatch, _getState, { logError }) => dispatch(writeRecentIds).catch(logError);
+}
+
+function writeLibrary(
+  runWrite: (transaction: Transaction, extra: ThunkExtra) => Promise<Partial<FoodLibrary>>,
+): AppThunk {
+  return async (dispatch, _getState, extra) => {
+    const changes = await extra.database.transaction((transaction) => runWrite(transaction, extra));
+    dispatch(libraryChanged(changes));
+  };
+}
