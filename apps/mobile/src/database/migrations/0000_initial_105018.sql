@@ -83,3 +83,43 @@ CREATE TABLE `videos` (
 	`language` text,
 	`published_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `bundled_foods` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`food` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_versions` (
+	`version` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `favorite_foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `feed_foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`food` text
+);
+--> statement-breakpoint
+CREATE TABLE `recent_foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`position` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `saved_meals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`items` text NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `user_foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`category` text NOT NULL,
+	`serving_label` text NOT NULL,
+	`definition` text NOT NULL,
+	`updated_at` integer NOT NULL
+);
