@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Database } from '../database/database';
 import type { Services } from '../services/services';
+import { mealSlice } from './dose-draft/meal-slice';
 import { doseDraftSlice } from './dose-draft/slice';
 import { foodsSlice } from './foods/slice';
 import { logSlice } from './log/slice';
@@ -18,6 +19,7 @@ export const dataReducer = combineReducers({
   doseDraft: doseDraftSlice.reducer,
   foods: foodsSlice.reducer,
   log: logSlice.reducer,
+  meal: mealSlice.reducer,
   preferences: preferencesSlice.reducer,
   profiles: profileSlice.reducer,
   session: sessionSlice.reducer,

@@ -1,6 +1,7 @@
 import { freeze } from '@reduxjs/toolkit';
 import type { Transaction } from '../../database/database';
 import type { SavedMeal, UserFood } from '../../database/schema';
+import { clearOutdatedCarbs } from '../dose-draft/meal-thunks';
 import type { AppThunk, ThunkExtra } from '../state';
 import { loadCatalogFoods } from './catalog-repository';
 import { RECENT_FOOD_MAX_COUNT } from './limits';
@@ -43,6 +44,7 @@ export function loadFoodLibrary(): AppThunk {
         recentIds: await findRecentIds(transaction),
       }));
       dispatch(libraryLoaded(library));
+      dispatch(clearOutdatedCarbs());
     } catch (error) {
       logError(error);
       dispatch(libraryFailed());
@@ -110,5 +112,6 @@ function writeLibrary(
   return async (dispatch, _getState, extra) => {
     const changes = await extra.database.transaction((transaction) => runWrite(transaction, extra));
     dispatch(libraryChanged(changes));
+    dispatch(clearOutdatedCarbs());
   };
 }
