@@ -123,3 +123,31 @@ CREATE TABLE `user_foods` (
 	`definition` text NOT NULL,
 	`updated_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `contact_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`failed_attempt_count` integer DEFAULT 0 NOT NULL,
+	`server_id` text,
+	`created_at` integer NOT NULL,
+	`sent_at` integer,
+	`name` text NOT NULL,
+	`child_age` real,
+	`body` text NOT NULL,
+	`reply` text
+);
+--> statement-breakpoint
+CREATE TABLE `registrations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`failed_attempt_count` integer DEFAULT 0 NOT NULL,
+	`server_id` text,
+	`created_at` integer NOT NULL,
+	`sent_at` integer,
+	`name` text NOT NULL,
+	`country` text NOT NULL,
+	`relation` text NOT NULL,
+	`child_birth_year` integer,
+	`phone` text NOT NULL,
+	`consent` integer NOT NULL
+);
