@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import type { Language } from '../../apps/mobile/src/i18n/language';
 import type { HapticKind, Services, Unsubscribe } from '../../apps/mobile/src/services/services';
 import { applySeed, type Seed } from '../../dev/demo-data/seed';
+import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createSqlConnection } from './sqlite-connection';
 
 // The phone presets resolve `axios` to its browser build, which cannot open a socket.
@@ -24,6 +25,7 @@ export type DeviceOptions = {
 export class FakeDevice {
   readonly services: Services;
   readonly sqlite: Sqlite.Database;
+  readonly dateTimePicker = new FakeDateTimePicker();
   readonly storedItems = new Map<string, string>();
   readonly openedUrls: string[] = [];
   readonly playedHaptics: HapticKind[] = [];
@@ -70,6 +72,7 @@ export class FakeDevice {
           this.isRtl = this.isRtlAfterReload;
         },
       },
+      dateTimePicker: this.dateTimePicker,
       getNowMs: () => Date.now(),
       createId: randomUUID,
       getDeviceLanguageCode: () => language,

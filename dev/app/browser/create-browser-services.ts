@@ -1,6 +1,7 @@
 import { BackHandler, TextInput } from 'react-native';
 import type { Services } from '../../../apps/mobile/src/services/services';
 import { createDevServices } from '../create-dev-services';
+import { browserDateTimePicker } from './date-time-picker';
 import { createBrowserLayoutDirection } from './layout-direction';
 
 /** Replaces each device service that a browser lacks. */
@@ -13,6 +14,7 @@ export function createBrowserServices(): Services {
   return {
     ...createDevServices(),
     layoutDirection: createBrowserLayoutDirection(),
+    dateTimePicker: browserDateTimePicker,
     subscribeToNetwork(listener) {
       const reportStatus = (): void => listener(navigator.onLine);
       const abortController = new AbortController();

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { DateTimePickerService } from './date-time-picker';
 
 export type Unsubscribe = () => void;
 
@@ -33,6 +34,7 @@ export type Services = {
   keyValueStorage: KeyValueStorage;
   httpClient: AxiosInstance;
   layoutDirection: LayoutDirection;
+  dateTimePicker: DateTimePickerService;
   getNowMs: () => number;
   /** Returns a random UUID. */
   createId: () => string;

@@ -9,6 +9,7 @@ import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { AppState, I18nManager } from 'react-native';
 import type { HapticKind, KeyValueStorage, LayoutDirection, Services } from '../services';
+import { deviceDateTimePicker } from './date-time-picker';
 import { openDeviceSqlConnection } from './sql-connection';
 import { startSystemTimer } from './system-timer';
 
@@ -44,6 +45,7 @@ export function createDeviceServices(): Services {
     keyValueStorage,
     httpClient: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
     layoutDirection,
+    dateTimePicker: deviceDateTimePicker,
     getNowMs: () => Date.now(),
     createId: randomUUID,
     getDeviceLanguageCode: () => getLocales()[0].languageCode,
