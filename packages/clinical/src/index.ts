@@ -5,6 +5,7 @@ export * from './factors';
 export * from './glucose';
 export * from './limits';
 export * from './log-entries';
+export * from './log-statistics';
 export * from './low-treatment';
 export * from './ratio-periods';
 export * from './recheck';

@@ -2,18 +2,40 @@ import type { Transaction } from '../../database/database';
 import type { LogEntry } from '../../database/schema';
 import { selectActiveProfileId } from '../settings/slice';
 import type { AppThunk } from '../state';
-import { findRecentEntries, insertEntry } from './repository';
+import { deleteEntry, findRecentEntries, insertEntry, updateEntry } from './repository';
 import { logChanged } from './slice';
 
 export type EntryFields = Omit<LogEntry, 'id' | 'profileId' | 'createdAt' | 'updatedAt'>;
 
-/** Adds an entry to the active person's log. */
-export function addEntry(fields: EntryFields): AppThunk {
-  return (dispatch, getState, { createId, getNowMs }) => {
+/** Adds an entry to the active person's log and returns it. */
+export function addEntry(fields: EntryFields): AppThunk<Promise<LogEntry>> {
+  return async (dispatch, getState, { createId, getNowMs }) => {
     const profileId = selectActiveProfileId(getState());
     const nowMs = getNowMs();
     const entry = { ...fields, id: createId(), profileId, createdAt: nowMs, updatedAt: nowMs };
-    return dispatch(writeLog(profileId, (transaction) => insertEntry(transaction, entry)));
+    await dispatch(writeLog(profileId, (transaction) => insertEntry(transaction, entry)));
+    return entry;
+  };
+}
+
+/** Rejects when `id` is not in the active person's log. */
+export function editEntry(id: string, changes: Partial<EntryFields>): AppThunk {
+  return (dispatch, getState, { getNowMs }) => {
+    const profileId = selectActiveProfileId(getState());
+    return dispatch(
+      writeLog(profileId, (transaction) =>
+        updateEntry(transaction, { id, profileId }, { ...changes, updatedAt: getNowMs() }),
+      ),
+    );
+  };
+}
+
+export function removeEntry(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const profileId = selectActiveProfileId(getState());
+    return dispatch(
+      writeLog(profileId, (transaction) => deleteEntry(transaction, { id, profileId })),
+    );
   };
 }
 
