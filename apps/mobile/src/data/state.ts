@@ -9,7 +9,9 @@ import type { Services } from '../services/services';
 import { mealSlice } from './dose-draft/meal-slice';
 import { doseDraftSlice } from './dose-draft/slice';
 import { foodsSlice } from './foods/slice';
+import { feedSlice } from './feed/slice';
 import { logSlice } from './log/slice';
+import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences/slice';
 import { profileSlice } from './profile/slice';
 import { sessionSlice } from './session/slice';
@@ -18,8 +20,10 @@ import { settingsSlice } from './settings/slice';
 export const dataReducer = combineReducers({
   doseDraft: doseDraftSlice.reducer,
   foods: foodsSlice.reducer,
+  feed: feedSlice.reducer,
   log: logSlice.reducer,
   meal: mealSlice.reducer,
+  outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   profiles: profileSlice.reducer,
   session: sessionSlice.reducer,

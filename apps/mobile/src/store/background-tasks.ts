@@ -1,7 +1,10 @@
 import type { Services, Unsubscribe } from '../services/services';
 import type { AppStore } from './create-store';
+import { startOutboxSender } from './outbox-sender';
 
-const BACKGROUND_TASKS: ((store: AppStore, services: Services) => Unsubscribe)[] = [];
+const BACKGROUND_TASKS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
+  startOutboxSender,
+];
 
 /** Starts the tasks that run while setup is complete. "Delete all my data" stops them. */
 export function startBackgroundTasks(store: AppStore, services: Services): Unsubscribe {

@@ -110,6 +110,8 @@ export function Input({
             color: isDisabled ? colors.textSecondary : colors.text,
             // Unlike Text, TextInput does not mirror `left` and `right`.
             textAlign: isRtl ? 'right' : 'left',
+            // Keeps the digit groups of a phone number in order in a right-to-left layout.
+            writingDirection: isNumeric ? 'ltr' : undefined,
           },
         ]}
         {...focusProps}

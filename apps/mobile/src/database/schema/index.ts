@@ -3,3 +3,4 @@ export * from './profiles';
 export * from './settings';
 export * from './feed';
 export * from './foods';
+export * from './outbox';

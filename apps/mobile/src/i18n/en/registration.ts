@@ -1,0 +1,25 @@
+export const registration = {
+  title: 'Registration',
+  heading: 'Stay in touch with the team',
+  description: 'Optional. Everything in Miqdar works without it.',
+  country: 'Country',
+  countryPlaceholder: 'Choose',
+  relation: 'Who has diabetes?',
+  relations: { parent: 'My child', self: 'Me' },
+  childBirthYear: "Child's birth year",
+  phone: 'Contact number',
+  localPhoneHint: 'As you dial it in your country, or with the country code',
+  internationalPhoneHint: 'Start with + and the country code',
+  consent:
+    "I agree to share my name, country, who has diabetes, my child's birth year (if given) and contact number with the Miqdar team, so that they can contact me.",
+  privacy: 'Readings, doses and meals are never sent.',
+  received: 'Thank you. The team has your details.',
+  details: 'Your details',
+  edit: 'Change my details',
+  errors: {
+    country: 'Choose your country',
+    childBirthYear: 'Enter a year from %{min} to %{max}',
+    phone: 'Enter a full phone number. If it is from another country, start with + and its code.',
+    consent: 'Tick the box to send your details',
+  },
+};
