@@ -1,0 +1,87 @@
+import { getRecheckState } from '@miqdar/clinical';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../data/hooks';
+import { selectRecentEntries } from '../data/log/slice';
+import { selectTargetRange } from '../data/profile/selectors';
+import { formatDate, formatRecentTime, useTranslation } from '../i18n';
+import { useServices } from '../services/services-context';
+import { useNowMs } from '../services/use-now-ms';
+import { Button, Card, IconTile, Text, useAnnouncement } from '../ui';
+import { RecheckTimerControl } from './recheck-timer-control';
+
+const SECOND_MS = 1000;
+
+type RecheckCardProps = {
+  /** Omitted on a screen that has its own glucose field. */
+  onEnterReading?: () => void;
+};
+
+/** Counts down from a saved low treatment, then asks for a reading until one is logged. */
+export function RecheckCard({ onEnterReading }: RecheckCardProps): ReactNode {
+  const { getNowMs } = useServices();
+  const entries = useAppSelector(selectRecentEntries);
+  const { targetLowMgdl } = useAppSelector(selectTargetRange);
+  const recheck = getRecheckState({ entries, nowMs: getNowMs(), targetLowMgdl });
+
+  return (
+    recheck.kind !== 'none' && (
+      <Countdown
+        treatedAtMs={recheck.treatedAtMs}
+        dueAtMs={recheck.dueAtMs}
+        onEnterReading={onEnterReading}
+      />
+    )
+  );
+}
+
+type CountdownProps = RecheckCardProps & { treatedAtMs: number; dueAtMs: number };
+
+function Countdown({ treatedAtMs, dueAtMs, onEnterReading }: CountdownProps): ReactNode {
+  const { t, language } = useTranslation();
+  const nowMs = useNowMs(SECOND_MS);
+  const remainingSeconds = Math.ceil((dueAtMs - nowMs) / SECOND_MS);
+  const elapsedPercent = Math.max(0, (100 * (nowMs - treatedAtMs)) / (dueAtMs - treatedAtMs));
+  const isDue = remainingSeconds <= 0;
+  const title = isDue
+    ? t('recheck.dueTitle')
+    : t('recheck.waitingTitle', { time: formatDate(dueAtMs, 'time', language) });
+
+  useAnnouncement(isDue ? title : null);
+
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row items-center gap-2.5">
+        <IconTile name={isDue ? 'glucoseMeter' : 'timer'} tone={isDue ? 'low' : 'primary'} />
+        <View className="flex-1">
+          <Text weight="semibold" color={isDue ? 'low' : 'text'}>
+            {title}
+          </Text>
+          <Text size="caption" color="textSecondary">
+            {t('recheck.treatedAt', { time: formatRecentTime(treatedAtMs, nowMs, language) })}
+          </Text>
+        </View>
+        {!isDue && (
+          <Text role="timer" isMono size="figure" weight="semibold" color="primary">
+            {formatCountdown(remainingSeconds)}
+          </Text>
+        )}
+      </View>
+      {!isDue && (
+        <>
+          <View className="h-1.5 flex-row overflow-hidden rounded-pill bg-primaryContainer">
+            <View className="rounded-pill bg-primary" style={{ width: `${elapsedPercent}%` }} />
+          </View>
+          <RecheckTimerControl remainingSeconds={remainingSeconds} />
+        </>
+      )}
+      {isDue && onEnterReading && (
+        <Button isCompact label={t('recheck.enterReading')} onPress={onEnterReading} />
+      )}
+    </Card>
+  );
+}
+
+function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

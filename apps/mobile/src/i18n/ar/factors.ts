@@ -1,0 +1,45 @@
+import type { ArabicCatalog } from '../catalog';
+import type { factors as english } from '../en/factors';
+
+export const factors: ArabicCatalog<typeof english> = {
+  names: {
+    tdd: 'الجرعة اليومية الكلية',
+    carbRatio: 'معامل الكربوهيدرات',
+    isf: 'معامل التصحيح',
+    raiseFactor: 'معامل الرفع',
+  },
+  units: {
+    tdd: 'وحدة',
+    carbRatio: 'غ لكل وحدة',
+    isf: '%{unit} لكل وحدة',
+    raiseFactor: '%{unit} لكل غرام',
+  },
+  meanings: {
+    carbRatio: 'كل %{carbsG} غ تحتاج إلى %{dose}',
+    isf: 'الوحدة تخفض السكر بمقدار %{value}',
+    raiseFactor: 'الغرام يرفع السكر بمقدار %{value}',
+  },
+  tddHint: 'كل الإنسولين في يوم معتاد: السريع والقاعدي معًا.',
+  resultTitle: 'للإنسولين سريع المفعول',
+  missing: 'غير محدد',
+  overridden: 'يدوي',
+  overridesTitle: 'هل حدّد الطبيب المعاملات؟',
+  overridesHint: 'يمكن كتابتها هنا. معاملات الطبيب مقدَّمة على قاعدتَي 500 و1800.',
+  clearOverrides: 'استخدام المعاملات المحسوبة',
+  incomplete: 'يُرجى إدخال الجرعة اليومية الكلية، أو معامل الكربوهيدرات ومعامل التصحيح معًا.',
+  invalid: 'يُرجى تصحيح الحقل المحدَّد أولًا.',
+  save: 'حفظ في الملف الشخصي',
+  saved: 'تم حفظ المعاملات',
+  unsaved: 'لم تُحفظ بعد',
+  profileLink: 'الأهداف والقلم وكمية علاج الهبوط',
+  periodsLink: 'معاملات حسب وقت اليوم',
+  periodsHint: 'معاملات كل فترة تحلّ محل هذه في وقتها.',
+  confirmation: {
+    title: 'حفظ هذه المعاملات؟',
+    message: 'كل جرعة تُحسب منها، فيُرجى مطابقتها مع ما حدّده الطبيب.',
+    confirm: 'حفظ المعاملات',
+    largeChange: '%{name}: تغيير من %{savedValue} إلى %{newValue}، أي بأكثر من %{percent}٪.',
+    unusualValue: '%{name} %{value}، وهو خارج المعتاد (من %{min} إلى %{max}).',
+    overrideReplaced: '%{name} أُدخل يدويًا، وسيُستبدل.',
+  },
+};
