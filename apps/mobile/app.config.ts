@@ -1,14 +1,10 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Miqdar',
-  slug: 'miqdar',
-  scheme: 'miqdar',
-  version: '1.0.0',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  plugins: [['expo-router', { sitemap: false }]],
-};
-
-export default config;
+/** Refuses to build a release whose API address is missing or unencrypted. */
+export default function validateConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https://, received ${apiUrl}`);
+  }
+  return config;
+}
