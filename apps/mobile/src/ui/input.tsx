@@ -22,6 +22,7 @@ export type InputHandle = { focus: () => void };
 export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'editable'> & {
   ref?: Ref<InputHandle>;
   isNumeric?: boolean;
+  isCentered?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
   leading?: ReactNode;
@@ -35,6 +36,7 @@ const MULTILINE_STYLE = { minHeight: 120, paddingVertical: 12, textAlignVertical
 export function Input({
   ref,
   isNumeric = false,
+  isCentered = false,
   isInvalid = false,
   isDisabled = false,
   leading,
@@ -113,6 +115,7 @@ export function Input({
             // Keeps the digit groups of a phone number in order in a right-to-left layout.
             writingDirection: isNumeric ? 'ltr' : undefined,
           },
+          isCentered && { textAlign: 'center' },
         ]}
         {...focusProps}
         {...props}

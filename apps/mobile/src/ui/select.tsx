@@ -1,4 +1,4 @@
-import { radii, spacing } from '@miqdar/design-tokens';
+import { radii, spacing, type IconName } from '@miqdar/design-tokens';
 import { clsx } from 'clsx';
 import { useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -24,9 +24,11 @@ const VARIANTS = {
   },
 } as const;
 
+export type SelectOption<Value> = Option<Value> & { icon?: IconName };
+
 type SelectProps<Value> = {
   accessibilityLabel: string;
-  options: Option<Value>[];
+  options: SelectOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
   placeholder?: string;
@@ -77,8 +79,9 @@ export function Select<Value extends string>({
             borderColor: colors.border,
             backgroundColor: colors.surface,
           }}
-          renderItem={(option: Option<Value>, isSelected) => (
+          renderItem={(option: SelectOption<Value>, isSelected) => (
             <View className="min-h-control flex-row items-center gap-gap px-5 py-2">
+              {option.icon && <Icon name={option.icon} />}
               <Text weight={isSelected ? 'semibold' : 'regular'} className="flex-1">
                 {option.label}
               </Text>

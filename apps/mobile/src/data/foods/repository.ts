@@ -1,6 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
-import { insertRows } from '../../database/insert-rows';
 import {
   favoriteFoods,
   recentFoods,
@@ -10,6 +9,7 @@ import {
   type SavedMeal,
   type UserFood,
 } from '../../database/schema';
+import { RECENT_FOOD_MAX_COUNT } from './limits';
 
 export async function findUserFoods(transaction: Transaction): Promise<UserFood[]> {
   return transaction.select().from(userFoods).orderBy(userFoods.name);
@@ -69,8 +69,9 @@ export async function findRecentIds(transaction: Transaction): Promise<string[]>
   return rows.map((row) => row.id);
 }
 
-export async function replaceRecentIds(transaction: Transaction, foodIds: string[]): Promise<void> {
-  const rows = foodIds.map((id, position) => ({ id, position }));
+export async function upsertRecentFood(transaction: Transaction, foodId: string): Promise<void> {
+  const otherIds = (await findRecentIds(transaction)).filter((id) => id !== foodId);
+  const rows = [foodId, ...otherIds].map((id, position) => ({ id, position }));
   await transaction.delete(recentFoods);
-  await insertRows(transaction, recentFoods, rows);
+  await transaction.insert(recentFoods).values(rows.slice(0, RECENT_FOOD_MAX_COUNT));
 }

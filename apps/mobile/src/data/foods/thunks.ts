@@ -4,7 +4,6 @@ import type { SavedMeal, UserFood } from '../../database/schema';
 import { clearOutdatedCarbs } from '../dose-draft/meal-thunks';
 import type { AppThunk, ThunkExtra } from '../state';
 import { loadCatalogFoods } from './catalog-repository';
-import { RECENT_FOOD_MAX_COUNT } from './limits';
 import {
   deleteFavorite,
   deleteSavedMeal,
@@ -14,7 +13,7 @@ import {
   findSavedMeals,
   findUserFoods,
   insertFavorite,
-  replaceRecentIds,
+  upsertRecentFood,
   upsertSavedMeal,
   upsertUserFood,
 } from './repository';
@@ -54,8 +53,13 @@ export function loadFoodLibrary(): AppThunk {
 
 export function saveUserFood({ id, ...fields }: UserFoodFields): AppThunk {
   return writeLibrary(async (transaction, { createId, getNowMs }) => {
-    await upsertUserFood(transaction, { ...fields, id: id ?? createId(), updatedAt: getNowMs() });
-    return { userFoods: await findUserFoods(transaction) };
+    const foodId = id ?? createId();
+    await upsertUserFood(transaction, { ...fields, id: foodId, updatedAt: getNowMs() });
+    await upsertRecentFood(transaction, foodId);
+    return {
+      userFoods: await findUserFoods(transaction),
+      recentIds: await findRecentIds(transaction),
+    };
   });
 }
 
@@ -98,10 +102,8 @@ export function setFavorite(foodId: string, isFavorite: boolean): AppThunk {
 /** Logs a failure instead of rejecting: a full disk must not interrupt a dose. */
 export function addRecentFood(foodId: string): AppThunk {
   const writeRecentIds = writeLibrary(async (transaction) => {
-    const otherIds = (await findRecentIds(transaction)).filter((id) => id !== foodId);
-    const recentIds = [foodId, ...otherIds].slice(0, RECENT_FOOD_MAX_COUNT);
-    await replaceRecentIds(transaction, recentIds);
-    return { recentIds };
+    await upsertRecentFood(transaction, foodId);
+    return { recentIds: await findRecentIds(transaction) };
   });
   return (dispatch, _getState, { logError }) => dispatch(writeRecentIds).catch(logError);
 }

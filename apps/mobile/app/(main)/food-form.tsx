@@ -1,0 +1,1 @@
+export { LabelFoodScreen as default } from '../../src/features/foods/user-foods/user-food-screen';

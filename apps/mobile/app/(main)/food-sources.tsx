@@ -1,0 +1,1 @@
+export { FoodSourcesScreen as default } from '../../src/features/foods/food-sources-screen';

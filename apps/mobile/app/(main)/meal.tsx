@@ -1,0 +1,1 @@
+export { MealScreen as default } from '../../src/features/foods/meal/meal-screen';
