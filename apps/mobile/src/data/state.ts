@@ -7,6 +7,7 @@ import {
 import type { Database } from '../database/database';
 import type { Services } from '../services/services';
 import { mealSlice } from './dose-draft/meal-slice';
+import { factorEditsSlice } from './dose-draft/factor-edits-slice';
 import { doseDraftSlice } from './dose-draft/slice';
 import { foodsSlice } from './foods/slice';
 import { feedSlice } from './feed/slice';
@@ -19,6 +20,7 @@ import { settingsSlice } from './settings/slice';
 
 export const dataReducer = combineReducers({
   doseDraft: doseDraftSlice.reducer,
+  factorEdits: factorEditsSlice.reducer,
   foods: foodsSlice.reducer,
   feed: feedSlice.reducer,
   log: logSlice.reducer,

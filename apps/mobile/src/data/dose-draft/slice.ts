@@ -1,5 +1,5 @@
 import { roundToDecimals, type MeterLimit } from '@miqdar/clinical';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import { storedDataLoaded } from '../session/actions';
 import { settingsChanged } from '../settings/slice';
 
@@ -31,6 +31,12 @@ const initialState: DoseDraft = {
   typedAtMs: null,
   hasReadingExpired: false,
 };
+
+/** Typed numbers lose their meaning when the person or the glucose unit changes. */
+export function isDraftResetAction(action: UnknownAction): boolean {
+  const isUnitChange = settingsChanged.match(action) && action.payload.unitPref !== undefined;
+  return isUnitChange || storedDataLoaded.match(action);
+}
 
 export const doseDraftSlice = createSlice({
   name: 'doseDraft',
@@ -71,11 +77,7 @@ export const doseDraftSlice = createSlice({
     resultSaved: (_state, _action: PayloadAction<DoseTab>) => initialState,
   },
   extraReducers(builder) {
-    builder
-      .addCase(storedDataLoaded, () => initialState)
-      .addCase(settingsChanged, (state, { payload }) =>
-        payload.unitPref === undefined ? state : initialState,
-      );
+    builder.addMatcher(isDraftResetAction, () => initialState);
   },
   selectors: {
     selectDoseDraft: (state) => state,

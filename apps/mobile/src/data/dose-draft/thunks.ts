@@ -1,6 +1,7 @@
 import type { GlucoseReading } from '@miqdar/clinical';
 import { addEntry } from '../log/thunks';
 import type { AppThunk } from '../state';
+import { selectMealNote } from './meal-slice';
 import { resultSaved, type DoseTab } from './slice';
 
 export type CalculatorResult = {
@@ -13,7 +14,7 @@ export type CalculatorResult = {
 
 /** Writes one log entry for `result`, then clears the draft. */
 export function saveResult({ tab, reading, carbsG, insulinUnits }: CalculatorResult): AppThunk {
-  return async (dispatch, _getState, { getNowMs }) => {
+  return async (dispatch, getState, { getNowMs }) => {
     const hasInsulin = insulinUnits > 0;
     await dispatch(
       addEntry({
@@ -24,7 +25,7 @@ export function saveResult({ tab, reading, carbsG, insulinUnits }: CalculatorRes
         insulinUnits: hasInsulin ? insulinUnits : null,
         insulinKind: hasInsulin ? 'rapid' : null,
         context: tab === 'meal' ? 'preMeal' : 'other',
-        note: '',
+        note: tab === 'meal' ? selectMealNote(getState()) : '',
       }),
     );
     dispatch(resultSaved(tab));

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { OfflineBanner } from '../../components/offline-banner';
+import { RecheckCard } from '../../components/recheck-card';
 import { RestartBanner } from '../../components/restart-banner';
 import { useTranslation } from '../../i18n';
 import { Banner, IconButton, Logo, Screen, ScreenBody, Text } from '../../ui';
+import { PersonButton } from './person-button';
 import { SectionGrid } from './section-grid';
 import { StatusCard } from './status-card';
 
@@ -17,15 +19,17 @@ export function HomeScreen(): ReactNode {
         <Text role="heading" size="title" weight="bold" color="primary" className="grow">
           {t('common.appName')}
         </Text>
+        <PersonButton />
         <IconButton
           icon="settings"
-          label={t('home.settings')}
+          label={t('settings.title')}
           onPress={() => router.navigate('/settings')}
         />
       </View>
       <ScreenBody>
         <RestartBanner />
         <OfflineBanner description={t('home.offlineDescription')} />
+        <RecheckCard onEnterReading={() => router.navigate('/calculator/low')} />
         <StatusCard />
         <Banner
           tone="low"

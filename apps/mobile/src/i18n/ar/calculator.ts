@@ -20,7 +20,7 @@ export const calculator: ArabicCatalog<typeof english> = {
     noneLogged: 'لا توجد جرعة سريعة حديثة في السجل.',
     lastDose: 'آخر جرعة سريعة: %{dose}، %{time}',
     stillActive: 'النشط كاملًا %{dose}',
-    limited: 'إنسولين الطعام السابق يُخصم من التصحيح فقط.',
+    limited: 'النشط كاملًا %{dose}؛ إنسولين الوجبات يُخصم من التصحيح فقط.',
     reset: 'استخدام الرقم المحسوب من السجل',
   },
   missingFactors: {

@@ -16,8 +16,8 @@ export const calculator = {
     none: 'No recent rapid dose: assuming none is active.',
     noneLogged: 'No recent rapid dose is logged.',
     lastDose: 'Last rapid dose: %{dose}, %{time}',
-    stillActive: '%{dose} still active',
-    limited: 'Insulin given for food counts only up to the correction.',
+    stillActive: '%{dose} active in all',
+    limited: '%{dose} active in all; meal insulin counts only up to the correction.',
     reset: 'Use the figure from the log',
   },
   missingFactors: {

@@ -1,0 +1,1 @@
+export { CalculatorLayout as default } from '../../../../src/features/calculator/calculator-layout';

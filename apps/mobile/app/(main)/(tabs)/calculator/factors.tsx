@@ -1,0 +1,1 @@
+export { FactorsScreen as default } from '../../../../src/features/calculator/factors/factors-screen';

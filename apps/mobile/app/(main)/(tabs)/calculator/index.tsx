@@ -1,0 +1,1 @@
+export { CalculatorRedirect as default } from '../../../../src/features/calculator/calculator-layout';

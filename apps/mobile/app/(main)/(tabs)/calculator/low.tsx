@@ -1,0 +1,1 @@
+export { LowTreatmentScreen as default } from '../../../../src/features/calculator/dose-screens';

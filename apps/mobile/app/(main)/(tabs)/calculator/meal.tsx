@@ -1,0 +1,1 @@
+export { MealDoseScreen as default } from '../../../../src/features/calculator/dose-screens';

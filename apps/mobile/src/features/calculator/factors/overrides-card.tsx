@@ -1,0 +1,43 @@
+import { FACTOR_NAMES } from '@miqdar/clinical';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeFactor } from '../../../components/factor-text';
+import { useAppSelector } from '../../../data/hooks';
+import { selectGlucoseUnit } from '../../../data/settings/slice';
+import { useTranslation } from '../../../i18n';
+import { Button, Card, NumberField, Text } from '../../../ui';
+import type { FactorsForm } from './use-factors-form';
+
+export function OverridesCard({ form }: { form: FactorsForm }): ReactNode {
+  const { t } = useTranslation();
+  const unit = useAppSelector(selectGlucoseUnit);
+  const { fields, factors } = form;
+  const hasOverrides = FACTOR_NAMES.some((name) => fields[name].value !== '');
+
+  return (
+    <Card className="gap-gap">
+      <View>
+        <Text role="heading" size="subheading" weight="semibold">
+          {t('factors.overridesTitle')}
+        </Text>
+        <Text size="label" color="textSecondary">
+          {t('factors.overridesHint')}
+        </Text>
+      </View>
+      {FACTOR_NAMES.map((name) => {
+        const override = factors === null || fields[name].value === '' ? null : factors[name];
+        const hint = override === null ? undefined : describeFactor(name, override, unit, t);
+        return <NumberField key={name} {...fields[name]} hint={hint} />;
+      })}
+      {hasOverrides && fields.tdd.value !== '' && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="refresh"
+          label={t('factors.clearOverrides')}
+          onPress={form.clearOverrides}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { classifyGlucose, formatGlucose, type GlucoseReading } from '@miqdar/clinical';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GlucoseClassBadge } from '../../../components/glucose-badge';
+import { RecheckCard } from '../../../components/recheck-card';
+import { useAppSelector } from '../../../data/hooks';
+import { selectTargetRange } from '../../../data/profile/selectors';
+import { useTranslation } from '../../../i18n';
+import { Banner, Button, Card, ErrorBanner, ListGroup, Text } from '../../../ui';
+import type { DoseSnapshot } from '../use-dose-snapshot';
+import { useSaveResult } from '../use-save-result';
+import { SafetyPageRow } from './safety-page-row';
+
+type LowGuidanceProps = { snapshot: DoseSnapshot; reading: GlucoseReading | null };
+
+/** The content of Low treatment while `reading` is missing or is not a low. */
+export function LowGuidance({ snapshot: { profile, unit }, reading }: LowGuidanceProps): ReactNode {
+  const { t } = useTranslation();
+  const lowLimit = {
+    targetLow: formatGlucose(profile.targetLow, unit),
+    unit: t(`glucose.units.${unit}`),
+  };
+
+  return (
+    <>
+      {reading !== null && (
+        <NotLowCard
+          reading={reading}
+          description={t('calculator.low.notLowDescription', lowLimit)}
+        />
+      )}
+      <RecheckCard />
+      {reading === null && (
+        <Banner
+          icon="cup"
+          title={t('calculator.low.emptyTitle')}
+          description={t('calculator.low.emptyDescription', lowLimit)}
+        />
+      )}
+      <ListGroup>
+        <SafetyPageRow topic="unconscious" title={t('calculator.low.cannotSwallow')} />
+        <SafetyPageRow topic="low" title={t('calculator.low.steps')} />
+      </ListGroup>
+    </>
+  );
+}
+
+type NotLowCardProps = { reading: GlucoseReading; description: string };
+
+function NotLowCard({ reading, description }: NotLowCardProps): ReactNode {
+  const { t } = useTranslation();
+  const targetRange = useAppSelector(selectTargetRange);
+  const saveAction = useSaveResult();
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <Text size="subheading" weight="semibold" className="flex-1">
+          {t('calculator.low.notLow')}
+        </Text>
+        <GlucoseClassBadge glucoseClass={classifyGlucose(reading, targetRange)} />
+      </View>
+      <Text size="label" color="textSecondary">
+        {description}
+      </Text>
+      {saveAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
+      <Button
+        label={t('calculator.low.saveReading')}
+        isPending={saveAction.isPending}
+        onPress={() => saveAction.run({ tab: 'low', reading, carbsG: null, insulinUnits: 0 })}
+        className="mt-1"
+      />
+    </Card>
+  );
+}

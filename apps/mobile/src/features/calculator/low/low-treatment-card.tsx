@@ -1,0 +1,91 @@
+import { calculateHouseholdEquivalents, THRESHOLDS, type LowTreatmentPlan } from '@miqdar/clinical';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { Card, Divider, Text, useTheme } from '../../../ui';
+import { FactTile } from '../fact-tile';
+import { formatGlucoseFormula } from '../format-formula';
+import { DoctorReviewLine, ResultFigure, ResultHeading } from '../result-parts';
+import type { DoseSnapshot } from '../use-dose-snapshot';
+
+type LowTreatmentCardProps = { snapshot: DoseSnapshot; plan: LowTreatmentPlan };
+
+export function LowTreatmentCard({ snapshot, plan }: LowTreatmentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { juiceMl, sugarTeaspoons } = calculateHouseholdEquivalents(plan.carbsG);
+  const title = t(plan.isDoctorAmount ? 'calculator.low.doctorTitle' : 'calculator.low.title');
+  const isCalculatedAmount = !plan.isDoctorAmount && !plan.isLargeResult;
+
+  return (
+    <Card className="gap-2" style={{ borderWidth: 1.5, borderColor: colors.low }}>
+      <View>
+        <ResultHeading title={title} color="textSecondary" period={snapshot.factors.period} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <ResultFigure
+            title={title}
+            value={plan.carbsG}
+            unitWord={t('quantity.gramsWord', { count: plan.carbsG })}
+            color="low"
+          />
+          {isCalculatedAmount && <Arithmetic snapshot={snapshot} plan={plan} />}
+        </View>
+        {!isCalculatedAmount && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text size="label" color="textSecondary">
+              {t('calculator.low.calculated', { carbsG: plan.calculatedCarbsG })}
+            </Text>
+            <Arithmetic snapshot={snapshot} plan={plan} />
+          </View>
+        )}
+        {plan.isLargeResult && (
+          <Text size="label" weight="semibold" color="low" className="mt-1">
+            {t('calculator.low.largeResult', { carbsG: plan.carbsG })}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <FactTile
+          icon="cup"
+          title={t('calculator.low.juiceAmount', { juiceMl })}
+          caption={t('calculator.low.juice')}
+        />
+        <FactTile
+          icon="spoon"
+          title={t('calculator.low.sugarAmount', { count: sugarTeaspoons })}
+          caption={t('calculator.low.sugar')}
+        />
+      </View>
+      <Divider />
+      <DoctorReviewLine color="textSecondary" />
+    </Card>
+  );
+}
+
+function Arithmetic({ snapshot, plan }: LowTreatmentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { targetMgdl, glucoseMgdl, raiseFactor } = plan;
+  return (
+    <View className="items-end">
+      {raiseFactor === null ? (
+        <Text size="caption" weight="semibold" color="textSecondary">
+          {t('calculator.missingFactors.title')}
+        </Text>
+      ) : (
+        <Text isMono size="caption" color="textSecondary">
+          {formatGlucoseFormula(
+            { higherMgdl: targetMgdl, lowerMgdl: glucoseMgdl, factorMgdl: raiseFactor },
+            snapshot.unit,
+          )}
+        </Text>
+      )}
+      {plan.isMinimumApplied && (
+        <Text size="caption" color="textSecondary">
+          {raiseFactor === null
+            ? t('calculator.missingFactors.lowDescription')
+            : t('calculator.low.minimum', { carbsG: THRESHOLDS.minLowTreatmentG })}
+        </Text>
+      )}
+    </View>
+  );
+}
