@@ -1,8 +1,10 @@
 import type { Services, Unsubscribe } from '../services/services';
 import type { AppStore } from './create-store';
+import { startFeedSync } from './feed-sync';
 import { startOutboxSender } from './outbox-sender';
 
 const BACKGROUND_TASKS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
+  startFeedSync,
   startOutboxSender,
 ];
 

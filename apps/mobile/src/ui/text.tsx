@@ -23,7 +23,7 @@ export type TextProps = NativeTextProps & {
 };
 
 // iOS aligns by the system language unless given `left`, which it mirrors with the layout.
-const START_ALIGNMENT = Platform.select<TextStyle['textAlign']>({ ios: 'left' });
+export const START_ALIGNMENT = Platform.select<TextStyle['textAlign']>({ ios: 'left' });
 
 export function Text({
   size = 'body',

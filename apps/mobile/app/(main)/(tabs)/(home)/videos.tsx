@@ -1,0 +1,1 @@
+export { VideosScreen as default } from '../../../../src/features/videos/videos-screen';

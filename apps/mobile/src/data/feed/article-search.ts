@@ -1,0 +1,36 @@
+import type { FeedArticle } from '@miqdar/api-contract';
+import { tokenizeSearchText } from '@miqdar/text';
+import { and, sql, type Column, type SQL } from 'drizzle-orm';
+
+const HTML_TAG_OR_ENTITY = /<[^<>]*>|&#?\w+;/g;
+const LATIN_OR_NUMERIC_TOKEN = /^[a-z0-9]/;
+
+type ArticleSearchFields = { titleSearchText: string; fullSearchText: string; wordCount: number };
+
+/** A space precedes every token, so that it marks the start of a word. */
+function joinTokens(tokens: string[]): string {
+  return ` ${tokens.join(' ')}`;
+}
+
+export function createSearchFields({ title, body }: FeedArticle): ArticleSearchFields {
+  const titleSearchText = joinTokens(tokenizeSearchText(title));
+  const bodyTokens = tokenizeSearchText(body.replace(HTML_TAG_OR_ENTITY, ' '));
+  return {
+    titleSearchText,
+    fullSearchText: titleSearchText + joinTokens(bodyTokens),
+    wordCount: bodyTokens.length,
+  };
+}
+
+/**
+ * Matches rows that hold every word of `query`, or returns undefined when it has none. A Latin
+ * token must start a word, so that "low" skips "follow". An Arabic token matches anywhere in one,
+ * because conjunctions and prepositions attach to the front.
+ */
+export function matchQuery(column: Column, query: string): SQL | undefined {
+  const conditions = tokenizeSearchText(query).map((token) => {
+    const substring = LATIN_OR_NUMERIC_TOKEN.test(token) ? joinTokens([token]) : token;
+    return sql`instr(${column}, ${substring}) > 0`;
+  });
+  return and(...conditions);
+}

@@ -1,0 +1,37 @@
+import { getArticleCategoryName } from '@miqdar/api-contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
+import { Chip, Select } from '../../ui';
+import type { ArticleList } from './use-article-list';
+
+const ALL_CATEGORIES = '*';
+
+export function ArticleFilters({ list }: { list: ArticleList }): ReactNode {
+  const { t, language } = useTranslation();
+  const { filter, results, changeFilter } = list;
+  const categoryOptions = (results?.categories ?? [])
+    .map((category) => ({ value: category, label: getArticleCategoryName(category, language) }))
+    .sort((first, second) => first.label.localeCompare(second.label, language));
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Select
+        variant="chip"
+        accessibilityLabel={t('articles.category')}
+        options={[
+          { value: ALL_CATEGORIES, label: t('articles.allCategories') },
+          ...categoryOptions,
+        ]}
+        value={filter.category ?? ALL_CATEGORIES}
+        onChange={(value) => changeFilter({ category: value === ALL_CATEGORIES ? null : value })}
+      />
+      <Chip
+        icon="globe"
+        label={t('feed.allLanguages')}
+        isSelected={filter.language === null}
+        onPress={() => changeFilter({ language: filter.language === null ? language : null })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+const SECONDS_PER_MINUTE = 60;
+const SECONDS_PER_HOUR = 3600;
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Formats `durationSec` as m:ss, or as h:mm:ss from one hour. */
+export function formatDuration(durationSec: number): string {
+  const totalSeconds = Math.round(durationSec);
+  const hours = Math.floor(totalSeconds / SECONDS_PER_HOUR);
+  const minutes = Math.floor((totalSeconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE);
+  const seconds = padNumber(totalSeconds % SECONDS_PER_MINUTE);
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}

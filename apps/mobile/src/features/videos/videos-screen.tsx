@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyCacheState } from '../../components/feed/empty-cache-state';
+import { FeedList } from '../../components/feed/feed-list';
+import { SyncBanner } from '../../components/feed/sync-notices';
+import { useFeedSync } from '../../components/feed/use-feed-sync';
+import { useFeedQuery } from '../../data/feed/use-feed-query';
+import { countVideos, findVideos } from '../../data/feed/video-repository';
+import type { Transaction } from '../../database/database';
+import { useTranslation } from '../../i18n';
+import { Chip, EmptyState, ErrorState, navigateBack, Screen } from '../../ui';
+import { VideoCard } from './video-card';
+import { VideoSkeleton } from './video-skeleton';
+
+export function VideosScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const sync = useFeedSync();
+  const [showsAllLanguages, setShowsAllLanguages] = useState(false);
+  const videoCount = useFeedQuery(countVideos);
+  const videos = useFeedQuery(
+    useCallback(
+      (transaction: Transaction) => findVideos(transaction, showsAllLanguages ? null : language),
+      [showsAllLanguages, language],
+    ),
+  );
+  const hasCachedVideos = videoCount.status === 'success' && videoCount.data > 0;
+
+  function renderEmptyList(): ReactElement {
+    const skeleton = <VideoSkeleton cardCount={2} />;
+    if (videos.status === 'loading') return skeleton;
+    if (videos.status === 'error') {
+      return <ErrorState onRetry={() => [videoCount, videos].forEach(({ retry }) => retry())} />;
+    }
+    if (!hasCachedVideos)
+      return <EmptyCacheState section="videos" sync={sync} skeleton={skeleton} />;
+    return (
+      <EmptyState
+        icon="globe"
+        title={t('videos.otherLanguagesOnly')}
+        action={{ label: t('feed.showAllLanguages'), onPress: () => setShowsAllLanguages(true) }}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('common.sections.videos')} onBack={navigateBack}>
+      <FeedList
+        sync={sync}
+        data={videos.status === 'success' ? videos.data : []}
+        renderItem={({ item }) => (
+          <VideoCard
+            video={item}
+            onPress={() => router.navigate({ pathname: '/video/[id]', params: { id: item.id } })}
+          />
+        )}
+        ListHeaderComponent={
+          hasCachedVideos ? (
+            <View className="gap-gap pb-gap pt-1">
+              <View className="flex-row">
+                <Chip
+                  icon="globe"
+                  label={t('feed.allLanguages')}
+                  isSelected={showsAllLanguages}
+                  onPress={() => setShowsAllLanguages(!showsAllLanguages)}
+                />
+              </View>
+              <SyncBanner sync={sync} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+    </Screen>
+  );
+}
