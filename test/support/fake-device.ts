@@ -7,6 +7,7 @@ import type { Language } from '../../apps/mobile/src/i18n/language';
 import type { HapticKind, Services, Unsubscribe } from '../../apps/mobile/src/services/services';
 import { applySeed, type Seed } from '../../dev/demo-data/seed';
 import { FakeDateTimePicker } from './fake-date-time-picker';
+import { FakeFiles } from './fake-files';
 import { createSqlConnection } from './sqlite-connection';
 
 // The phone presets resolve `axios` to its browser build, which cannot open a socket.
@@ -26,6 +27,7 @@ export class FakeDevice {
   readonly services: Services;
   readonly sqlite: Sqlite.Database;
   readonly dateTimePicker = new FakeDateTimePicker();
+  readonly files = new FakeFiles();
   readonly storedItems = new Map<string, string>();
   readonly openedUrls: string[] = [];
   readonly playedHaptics: HapticKind[] = [];
@@ -73,6 +75,7 @@ export class FakeDevice {
         },
       },
       dateTimePicker: this.dateTimePicker,
+      files: this.files,
       getNowMs: () => Date.now(),
       createId: randomUUID,
       getDeviceLanguageCode: () => language,

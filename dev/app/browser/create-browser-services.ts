@@ -2,6 +2,7 @@ import { BackHandler, TextInput } from 'react-native';
 import type { Services } from '../../../apps/mobile/src/services/services';
 import { createDevServices } from '../create-dev-services';
 import { browserDateTimePicker } from './date-time-picker';
+import { browserFiles } from './files';
 import { createBrowserLayoutDirection } from './layout-direction';
 
 /** Replaces each device service that a browser lacks. */
@@ -15,6 +16,7 @@ export function createBrowserServices(): Services {
     ...createDevServices(),
     layoutDirection: createBrowserLayoutDirection(),
     dateTimePicker: browserDateTimePicker,
+    files: browserFiles,
     subscribeToNetwork(listener) {
       const reportStatus = (): void => listener(navigator.onLine);
       const abortController = new AbortController();

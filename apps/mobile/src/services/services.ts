@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { DateTimePickerService } from './date-time-picker';
+import type { FileService } from './files';
 
 export type Unsubscribe = () => void;
 
@@ -35,6 +36,7 @@ export type Services = {
   httpClient: AxiosInstance;
   layoutDirection: LayoutDirection;
   dateTimePicker: DateTimePickerService;
+  files: FileService;
   getNowMs: () => number;
   /** Returns a random UUID. */
   createId: () => string;

@@ -10,6 +10,7 @@ import { getLocales } from 'expo-localization';
 import { AppState, I18nManager } from 'react-native';
 import type { HapticKind, KeyValueStorage, LayoutDirection, Services } from '../services';
 import { deviceDateTimePicker } from './date-time-picker';
+import { deviceFiles } from './files';
 import { openDeviceSqlConnection } from './sql-connection';
 import { startSystemTimer } from './system-timer';
 
@@ -46,6 +47,7 @@ export function createDeviceServices(): Services {
     httpClient: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
     layoutDirection,
     dateTimePicker: deviceDateTimePicker,
+    files: deviceFiles,
     getNowMs: () => Date.now(),
     createId: randomUUID,
     getDeviceLanguageCode: () => getLocales()[0].languageCode,
