@@ -1,5 +1,5 @@
-import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
-import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
+import regularFont from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf';
+import boldFont from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold.ttf';
 import { Asset } from 'expo-asset';
 import type { PrintFontUrls } from '../files';
 
@@ -13,7 +13,7 @@ export async function loadPrintFonts(
   }
 
   return {
-    regular: await loadFont(IBMPlexSansArabic_400Regular),
-    bold: await loadFont(IBMPlexSansArabic_700Bold),
+    regular: await loadFont(regularFont),
+    bold: await loadFont(boldFont),
   };
 }
