@@ -47,6 +47,11 @@
   text-decoration: none;
 }
 
+.deferred-layout {
+  contain-intrinsic-height: auto 240rem;
+  content-visibility: auto;
+}
+
 .change-table {
   table-layout: fixed;
 }
