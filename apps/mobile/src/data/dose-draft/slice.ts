@@ -18,7 +18,11 @@ export type DoseDraft = {
   typedAtMs: number | null;
   /** True from the expiry of a reading until the next glucose edit. */
   hasReadingExpired: boolean;
+  /** The log entry that already holds the reading, when the entry form sent it. */
+  loggedEntryId: string | null;
 };
+
+type GlucoseInput = { text: string; meterLimit: MeterLimit | null };
 
 type TextEdit = PayloadAction<{ text: string; nowMs: number }>;
 
@@ -30,6 +34,7 @@ const initialState: DoseDraft = {
   activeInsulinText: null,
   typedAtMs: null,
   hasReadingExpired: false,
+  loggedEntryId: null,
 };
 
 /** Typed numbers lose their meaning when the person or the glucose unit changes. */
@@ -42,15 +47,24 @@ export const doseDraftSlice = createSlice({
   name: 'doseDraft',
   initialState,
   reducers: {
-    glucoseChanged(
-      state,
-      { payload }: PayloadAction<{ text: string; meterLimit: MeterLimit | null; nowMs: number }>,
-    ) {
+    glucoseChanged(state, { payload }: PayloadAction<GlucoseInput & { nowMs: number }>) {
       state.glucoseText = payload.text;
       state.meterLimit = payload.meterLimit;
       state.typedAtMs = payload.nowMs;
       state.hasReadingExpired = false;
+      state.loggedEntryId = null;
     },
+    loggedReadingSent: (
+      state,
+      { payload }: PayloadAction<GlucoseInput & { entryId: string; takenAtMs: number }>,
+    ) => ({
+      ...initialState,
+      carbsText: state.carbsText,
+      glucoseText: payload.text,
+      meterLimit: payload.meterLimit,
+      typedAtMs: payload.takenAtMs,
+      loggedEntryId: payload.entryId,
+    }),
     targetTyped(state, { payload }: TextEdit) {
       state.targetText = payload.text;
       state.typedAtMs ??= payload.nowMs;

@@ -1,33 +1,59 @@
-import type { GlucoseReading } from '@miqdar/clinical';
-import { addEntry } from '../log/thunks';
-import type { AppThunk } from '../state';
+import { getEntryReading, hasCarbs, type GlucoseReading } from '@miqdar/clinical';
+import type { LogEntry } from '../../database/schema';
+import { selectRecentEntries } from '../log/slice';
+import { addEntry, editEntry } from '../log/thunks';
+import type { AppThunk, RootState } from '../state';
 import { selectMealNote } from './meal-slice';
-import { resultSaved, type DoseTab } from './slice';
+import { resultSaved, selectDoseDraft, type DoseTab } from './slice';
 
 export type CalculatorResult = {
   tab: DoseTab;
-  reading: GlucoseReading;
+  reading: GlucoseReading | null;
   carbsG: number | null;
   /** Rapid insulin; 0 is stored as no insulin. */
   insulinUnits: number;
 };
 
-/** Writes one log entry for `result`, then clears the draft. */
-export function saveResult({ tab, reading, carbsG, insulinUnits }: CalculatorResult): AppThunk {
+/** Writes `result` to the log, then clears the draft. A reading is never logged twice. */
+export function saveResult(result: CalculatorResult): AppThunk {
+  return async (dispatch, getState) => {
+    const isTreatment = result.tab === 'low' && result.carbsG !== null;
+    const loggedLow = isTreatment ? findLoggedLow(getState(), result.reading) : undefined;
+    if (loggedLow === undefined) {
+      await dispatch(addResultEntry(result));
+    } else if (hasCarbs(loggedLow)) {
+      await dispatch(addResultEntry({ ...result, reading: null }));
+    } else {
+      await dispatch(editEntry(loggedLow.id, { carbsG: result.carbsG }));
+    }
+    dispatch(resultSaved(result.tab));
+  };
+}
+
+function addResultEntry({ tab, reading, carbsG, insulinUnits }: CalculatorResult): AppThunk {
   return async (dispatch, getState, { getNowMs }) => {
-    const hasInsulin = insulinUnits > 0;
     await dispatch(
       addEntry({
         takenAt: getNowMs(),
         glucoseMgdl: typeof reading === 'number' ? reading : null,
         meterLimit: typeof reading === 'number' ? null : reading,
         carbsG,
-        insulinUnits: hasInsulin ? insulinUnits : null,
-        insulinKind: hasInsulin ? 'rapid' : null,
+        insulinUnits: insulinUnits > 0 ? insulinUnits : null,
+        insulinKind: insulinUnits > 0 ? 'rapid' : null,
         context: tab === 'meal' ? 'preMeal' : 'other',
         note: tab === 'meal' ? selectMealNote(getState()) : '',
       }),
     );
-    dispatch(resultSaved(tab));
   };
+}
+
+function findLoggedLow(state: RootState, reading: GlucoseReading | null): LogEntry | undefined {
+  const { loggedEntryId } = selectDoseDraft(state);
+  return selectRecentEntries(state).find(
+    // Carbs added to an entry with a rapid dose would make it count as a meal dose.
+    (entry) =>
+      entry.id === loggedEntryId &&
+      getEntryReading(entry) === reading &&
+      entry.insulinKind !== 'rapid',
+  );
 }

@@ -71,7 +71,9 @@ export function DoseForm({ tab, snapshot, inputs, isLow }: DoseFormProps): React
           />
         </View>
       )}
-      {tab !== 'low' && !isLow && <ActiveInsulinCaption snapshot={snapshot} inputs={inputs} />}
+      {tab !== 'low' && !isLow && (
+        <ActiveInsulinCaption snapshot={snapshot} prefill={inputs.prefill} />
+      )}
     </Card>
   );
 }

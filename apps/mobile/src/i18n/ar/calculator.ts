@@ -18,9 +18,8 @@ export const calculator: ArabicCatalog<typeof english> = {
   activeInsulin: {
     none: 'لا جرعة سريعة حديثة، فنفترض عدم وجود إنسولين نشط.',
     noneLogged: 'لا توجد جرعة سريعة حديثة في السجل.',
-    lastDose: 'آخر جرعة سريعة: %{dose}، %{time}',
-    stillActive: 'النشط كاملًا %{dose}',
-    limited: 'النشط كاملًا %{dose}؛ إنسولين الوجبات يُخصم من التصحيح فقط.',
+    lastDose: 'آخر جرعة سريعة: %{dose}، %{time}. النشط: %{activeDose}.',
+    limited: 'إنسولين الوجبات يُخصم من التصحيح فقط.',
     reset: 'استخدام الرقم المحسوب من السجل',
   },
   missingFactors: {
@@ -35,7 +34,7 @@ export const calculator: ArabicCatalog<typeof english> = {
     correction: 'التصحيح',
     belowTarget: 'السكر أقل من المستهدف',
     onTarget: 'السكر عند المستهدف',
-    roundedDown: 'قُرِّبت إلى الأقل من %{value}',
+    roundedDown: 'قُرِّبت نزولًا\nمن %{value}',
     save: 'حفظ في السجل',
     saved: 'تم الحفظ في السجل',
     pending: {

@@ -15,9 +15,8 @@ export const calculator = {
   activeInsulin: {
     none: 'No recent rapid dose: assuming none is active.',
     noneLogged: 'No recent rapid dose is logged.',
-    lastDose: 'Last rapid dose: %{dose}, %{time}',
-    stillActive: '%{dose} active in all',
-    limited: '%{dose} active in all; meal insulin counts only up to the correction.',
+    lastDose: 'Last rapid dose: %{dose}, %{time}. Active: %{activeDose}.',
+    limited: 'Meal insulin counts only up to the correction.',
     reset: 'Use the figure from the log',
   },
   missingFactors: {
@@ -32,7 +31,7 @@ export const calculator = {
     correction: 'Correction',
     belowTarget: 'Glucose is below target',
     onTarget: 'Glucose is on target',
-    roundedDown: 'Rounded down from %{value}',
+    roundedDown: 'Rounded down\nfrom %{value}',
     save: 'Save to log',
     saved: 'Saved to My Log',
     pending: {

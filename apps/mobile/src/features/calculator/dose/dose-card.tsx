@@ -71,7 +71,7 @@ function RoundingNote({ outcome: { input, dose } }: { outcome: DoseOutcome }): R
 
   return (
     value > dose.totalUnits && (
-      <View className="max-w-[124px] rounded-tile bg-onBrandOverlay px-2.5 py-1">
+      <View className="rounded-tile bg-onBrandOverlay px-2.5 py-1">
         <Text size="caption" color="onHero" isCentered>
           {t('calculator.dose.roundedDown', { value })}
         </Text>
@@ -98,17 +98,17 @@ function PartRow({ label, insulinUnits, formula, note, isSubtracted }: PartRowPr
       role="group"
       aria-label={`${label}: ${formatUnits(value, t)}`}
       accessibilityHint={formula ?? note}
-      className="min-h-6 flex-row items-center gap-2"
+      className="min-h-[23px] flex-row items-center gap-2"
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <Text size="label" color="onHero">
           {label}
         </Text>
-        <Text size="caption" color="onHeroSecondary" isMono={formula !== undefined}>
+        <Text size="label" color="onHeroSecondary" isMono={formula !== undefined}>
           {formula ?? note}
         </Text>
       </View>
-      <View className="min-w-10 items-end">
+      <View className="min-w-11 items-end">
         <Text isMono weight="semibold" color="onHero">
           {isSubtracted && value > 0 ? isolateLtr(`−${value}`) : value}
         </Text>
