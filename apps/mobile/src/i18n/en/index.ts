@@ -19,3 +19,5 @@ export { profile } from './profile';
 export { settings } from './settings';
 export { safety } from './safety';
 export { foods } from './foods';
+export { guide } from './guide';
+export { backup } from './backup';

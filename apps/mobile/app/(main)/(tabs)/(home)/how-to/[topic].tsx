@@ -1,0 +1,1 @@
+export { HowToScreen as default } from '../../../../../src/features/guide/how-to-screen';
