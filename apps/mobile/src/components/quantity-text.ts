@@ -15,6 +15,11 @@ export function formatUnits(insulinUnits: number, t: Translate): string {
   return `${count} ${t('quantity.unitsWord', { count })}`;
 }
 
+export function formatGrams(grams: number, t: Translate): string {
+  const count = roundToDecimals(grams, 2);
+  return `${count} ${t('quantity.gramsWord', { count })}`;
+}
+
 /** Returns the user's message for a value that is not valid, where an empty one is missing. */
 export function getQuantityError(
   name: QuantityName,

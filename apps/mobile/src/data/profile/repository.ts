@@ -28,3 +28,8 @@ export async function updateProfile(
   }
   return profile;
 }
+
+/** The foreign key deletes the profile's log entries with it. */
+export async function deleteProfile(transaction: Transaction, profileId: string): Promise<void> {
+  await transaction.delete(profiles).where(eq(profiles.id, profileId));
+}

@@ -1,6 +1,9 @@
 import type { RatioPeriod } from '@miqdar/clinical';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+/** Applies to the names of people and of ratio periods. */
+export const NAME_MAX_LENGTH = 30;
+
 export type EmergencyContact = { name: string; phone: string };
 
 /** Glucose quantities are in mg/dL and times in epoch milliseconds. */

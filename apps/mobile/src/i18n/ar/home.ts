@@ -2,7 +2,6 @@ import type { ArabicCatalog } from '../catalog';
 import type { home as english } from '../en/home';
 
 export const home: ArabicCatalog<typeof english> = {
-  settings: 'الإعدادات',
   offlineDescription: 'الحاسبة والسجل والأطعمة تعمل كالمعتاد.',
   treatLow: 'السكر منخفض؟ العلاج الآن',
   lastReading: 'آخر قياس · %{age}',

@@ -1,5 +1,4 @@
 export const home = {
-  settings: 'Settings',
   offlineDescription: 'The calculator, log and foods still work.',
   treatLow: 'Low glucose? Treat it now',
   lastReading: 'Last reading · %{age}',

@@ -1,0 +1,1 @@
+export { RatioPeriodScreen as default } from '../../src/features/profile/ratio-period-screen';

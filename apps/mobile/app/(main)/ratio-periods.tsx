@@ -1,0 +1,1 @@
+export { RatioPeriodsScreen as default } from '../../src/features/profile/ratio-periods-screen';
