@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ProfileNameBadge } from '../../../components/profile-name-badge';
+import type { LogEntry } from '../../../database/schema';
+import { useTranslation } from '../../../i18n';
+import { useNowMs } from '../../../services/use-now-ms';
+import {
+  Button,
+  ErrorBanner,
+  navigateBack,
+  Screen,
+  ScreenBody,
+  Text,
+  useDiscardGuard,
+} from '../../../ui';
+import { DeleteEntryButton } from './delete-entry-button';
+import { DetailsSection } from './details-section';
+import { DoseSection } from './dose-section';
+import { ReadingSection } from './reading-section';
+import { TimeFields } from './time-fields';
+import { useEntryForm } from './use-entry-form';
+import { useEntrySubmission } from './use-entry-submission';
+import { useReadingAlert } from './use-reading-alert';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+/** Edits `entry`, or adds one when it is null. */
+export function EntryForm({ entry }: { entry: LogEntry | null }): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  const form = useEntryForm(entry);
+  const alert = useReadingAlert(form, nowMs);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
+  const submission = useEntrySubmission({ entry, form, alert, disableGuard });
+
+  const actions = (
+    <>
+      <ProfileNameBadge />
+      {entry && <DeleteEntryButton entry={entry} nowMs={nowMs} disableGuard={disableGuard} />}
+    </>
+  );
+  // The keyboard can hide a field's own error, so the footer also says that nothing was saved.
+  const footer = (
+    <>
+      {submission.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
+      {Object.keys(form.errors).length > 0 && (
+        <Text size="label" weight="semibold" color="low" isCentered>
+          {t('log.entry.errors.notSaved')}
+        </Text>
+      )}
+      <Button
+        label={t('common.save')}
+        isPending={submission.isPending}
+        isDisabled={submission.isSaved}
+        onPress={submission.saveEntry}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(entry ? 'log.entry.editTitle' : 'log.entry.addTitle')}
+      onBack={navigateBack}
+      actions={actions}
+    >
+      <ScreenBody footer={footer}>
+        <ReadingSection
+          form={form}
+          alert={alert}
+          autoFocus={entry === null}
+          onTreatLow={submission.isPending ? undefined : submission.treatLow}
+        >
+          <TimeFields form={form} nowMs={nowMs} />
+        </ReadingSection>
+        <DoseSection form={form} />
+        <DetailsSection form={form} />
+      </ScreenBody>
+      {submission.dialogs}
+      {discardDialog}
+    </Screen>
+  );
+}
