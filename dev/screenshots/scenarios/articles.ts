@@ -31,10 +31,11 @@ export const runScenario: Scenario = async ({ language, t, apiUrl, openApp, capt
   await typeQuery('zzz');
   await capture('no-matches');
   await pressButton(t('articles.clearFilters'));
-  await typeQuery(QUERIES[language]);
   await page.context().setOffline(true);
-  await capture('search-offline');
+  await capture('offline');
   await page.context().setOffline(false);
+  await typeQuery(QUERIES[language]);
+  await capture('search');
 
   await typeQuery('');
   await page.getByRole('checkbox', { name: t('feed.allLanguages') }).click();

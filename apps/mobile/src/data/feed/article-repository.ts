@@ -16,6 +16,7 @@ export type ArticleFilter = {
   query: string;
   category: string | null;
   language: ContentLanguage | null;
+  /** Overrides `language`, so that no bookmark seems lost. */
   isBookmarkedOnly: boolean;
 };
 
@@ -38,9 +39,8 @@ export async function findArticleSummaries(
   limit: number,
 ): Promise<ArticleSummary[]> {
   const filterMatch = and(
-    matchLanguage(articles.language, language),
     category === null ? undefined : eq(articles.category, category),
-    isBookmarkedOnly ? IS_BOOKMARKED : undefined,
+    isBookmarkedOnly ? IS_BOOKMARKED : matchLanguage(articles.language, language),
   );
   const titleMatch = matchQuery(articles.searchText, query);
   const titleResults = await selectSummaries(transaction, and(filterMatch, titleMatch), limit);

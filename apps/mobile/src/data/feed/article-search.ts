@@ -1,9 +1,14 @@
 import type { FeedArticle } from '@miqdar/api-contract';
 import { tokenizeSearchText } from '@miqdar/text';
-import { and, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, or, sql, type Column, type SQL } from 'drizzle-orm';
 
 const HTML_TAG_OR_ENTITY = /<[^<>]*>|&#?\w+;/g;
 const LATIN_OR_NUMERIC_TOKEN = /^[a-z0-9]/;
+
+/** A reader and an article often use different words for a low, a high or ketones. */
+const SYNONYM_GROUPS = ['هبوط انخفاض منخفض', 'ارتفاع مرتفع', 'أسيتون كيتون'].map(
+  tokenizeSearchText,
+);
 
 type ArticleSearchFields = { titleSearchText: string; fullSearchText: string; wordCount: number };
 
@@ -22,15 +27,20 @@ export function createSearchFields({ title, body }: FeedArticle): ArticleSearchF
   };
 }
 
-/**
- * Matches rows that hold every word of `query`, or returns undefined when it has none. A Latin
- * token must start a word, so that "low" skips "follow". An Arabic token matches anywhere in one,
- * because conjunctions and prepositions attach to the front.
- */
+/** Matches rows that hold every word of `query`, or returns undefined when it has none. */
 export function matchQuery(column: Column, query: string): SQL | undefined {
   const conditions = tokenizeSearchText(query).map((token) => {
-    const substring = LATIN_OR_NUMERIC_TOKEN.test(token) ? joinTokens([token]) : token;
-    return sql`instr(${column}, ${substring}) > 0`;
+    const synonyms = SYNONYM_GROUPS.find((group) => group.includes(token)) ?? [token];
+    return or(...synonyms.map((synonym) => matchToken(column, synonym)));
   });
   return and(...conditions);
+}
+
+/**
+ * A Latin token must start a word, so that "low" skips "follow". An Arabic token matches anywhere
+ * in one, because conjunctions and prepositions attach to the front.
+ */
+function matchToken(column: Column, token: string): SQL {
+  const substring = LATIN_OR_NUMERIC_TOKEN.test(token) ? joinTokens([token]) : token;
+  return sql`instr(${column}, ${substring}) > 0`;
 }

@@ -8,7 +8,7 @@ import { LanguageScope } from '../../components/feed/language-scope';
 import type { ArticleSummary } from '../../data/feed/article-repository';
 import { formatDate, translators, useTranslation } from '../../i18n';
 import { HeroCard, Icon, IconTile, Text, Touchable, useTheme } from '../../ui';
-import { formatReadingTime } from './reading-time';
+import { formatByline } from './format-byline';
 
 function openArticle(id: string): void {
   router.navigate({ pathname: '/article/[id]', params: { id } });
@@ -45,32 +45,32 @@ export function ArticleRow({ article }: { article: ArticleSummary }): ReactNode 
 
 export function LatestArticleCard({ article }: { article: ArticleSummary }): ReactNode {
   const { isDark } = useTheme();
-  const { language, t } = translators[resolveLanguage(article)];
+  const translator = translators[resolveLanguage(article)];
+  const { language, t } = translator;
   return (
     <Touchable onPress={() => openArticle(article.id)}>
       <HeroCard>
-        <LanguageScope language={language} className="flex-row items-center gap-2">
-          <View className="flex-1 gap-2 py-1">
-            <Text size="label" color="onHeroSecondary">
-              {t('articles.latest')} · {getArticleCategoryName(article.category, language)}
-            </Text>
-            <Text size="figure" weight="bold" color="onHero">
+        <LanguageScope language={language} className="gap-1.5 py-1">
+          <Text size="label" color="onHeroSecondary">
+            {t('articles.latest')} · {getArticleCategoryName(article.category, language)}
+          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text size="figure" weight="bold" color="onHero" className="flex-1">
               {markDirection(article.title, language)}
             </Text>
-            <View className="flex-row items-center gap-1.5">
-              {article.bookmarked && <BookmarkIndicator color="onHero" />}
-              <Text size="label" color="onHeroSecondary" className="shrink">
-                {formatDate(article.publishedAt, 'dayMonth', language)} ·{' '}
-                {formatReadingTime(article.wordCount, t)}
-              </Text>
+            <View className="opacity-40">
+              <Icon
+                name={getArticleCategoryIcon(article.category)}
+                color={isDark ? 'primary' : 'onHero'}
+                size={68}
+              />
             </View>
           </View>
-          <View className="opacity-30">
-            <Icon
-              name={getArticleCategoryIcon(article.category)}
-              color={isDark ? 'primary' : 'onHero'}
-              size={84}
-            />
+          <View className="flex-row items-center gap-1.5">
+            {article.bookmarked && <BookmarkIndicator color="onHero" />}
+            <Text size="label" color="onHeroSecondary" className="shrink">
+              {formatByline(article, translator)}
+            </Text>
           </View>
         </LanguageScope>
       </HeroCard>

@@ -11,7 +11,7 @@ import { setBookmark } from '../../data/feed/bookmark-thunks';
 import { useFeedQuery } from '../../data/feed/use-feed-query';
 import { useAppDispatch } from '../../data/hooks';
 import type { Transaction } from '../../database/database';
-import { formatDate, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/services-context';
 import {
   Divider,
@@ -30,7 +30,7 @@ import {
   useAsyncAction,
 } from '../../ui';
 import { ArticleBody } from './article-body';
-import { formatReadingTime } from './reading-time';
+import { formatByline } from './format-byline';
 
 export function ArticleScreen(): ReactNode {
   const { t } = useTranslation();
@@ -106,7 +106,8 @@ function ArticleContent({ article }: { article: Article }): ReactNode {
 }
 
 function ArticleHeader({ article }: { article: Article }): ReactNode {
-  const { t, language } = useTranslation();
+  const translator = useTranslation();
+  const { language } = translator;
   return (
     <>
       <Text role="heading" size="title" weight="bold">
@@ -119,8 +120,7 @@ function ArticleHeader({ article }: { article: Article }): ReactNode {
             {getArticleCategoryName(article.category, language)}
           </Text>
           <Text size="label" color="textSecondary">
-            {formatDate(article.publishedAt, 'dayMonthYear', language)} ·{' '}
-            {formatReadingTime(article.wordCount, t)}
+            {formatByline(article, translator)}
           </Text>
         </View>
       </View>

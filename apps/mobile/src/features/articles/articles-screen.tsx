@@ -67,7 +67,7 @@ export function ArticlesScreen(): ReactNode {
           hasCachedArticles ? (
             <View className="gap-gap pb-gap">
               <ArticleFilters list={list} />
-              <SyncBanner sync={sync} />
+              {filter.query === '' && <SyncBanner sync={sync} />}
               {heroArticle && <LatestArticleCard article={heroArticle} />}
             </View>
           ) : null

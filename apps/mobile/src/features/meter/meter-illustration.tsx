@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../ui';
 
-/** A meter between a lancing device and a vial of strips. Its display shows no reading. */
+const STRIP_ANGLES = [2, 30];
+
+/** A meter between a lancing device and test strips. Its display shows no reading. */
 export function MeterIllustration(): ReactNode {
   const { colors } = useTheme();
   const { onBrand: casing, onBrandSecondary: shade, brandGradientStart: accent } = colors;
@@ -31,16 +33,13 @@ export function MeterIllustration(): ReactNode {
           <Rect x={45} y={74} width={6} height={18} rx={3} fill={accent} />
         </G>
 
-        <G transform="rotate(10 186 116)">
-          <Rect x={170} y={96} width={32} height={48} rx={7} fill={casing} />
-          <Rect x={167} y={88} width={38} height={13} rx={4} fill={shade} />
-          <Path
-            d="M179 112v20M186 112v20M193 112v20"
-            stroke={accent}
-            strokeWidth={3}
-            strokeLinecap="round"
-          />
-        </G>
+        {STRIP_ANGLES.map((angle) => (
+          <G key={angle} transform={`rotate(${angle} 172 160)`}>
+            <Rect x={166} y={78} width={12} height={58} rx={3} fill={casing} />
+            <Rect x={169.5} y={81} width={5} height={11} rx={2} fill={accent} />
+            <Path d="M170 121v11M174 121v11" stroke={shade} strokeWidth={2} strokeLinecap="round" />
+          </G>
+        ))}
 
         <Rect x={110} y={120} width={12} height={34} rx={3} fill={shade} />
         <Rect x={113.5} y={143} width={5} height={8} rx={2} fill={accent} />

@@ -3,16 +3,11 @@ import { View } from 'react-native';
 import { markDirection, resolveLanguage } from '../../components/feed/content-language';
 import { LanguageScope } from '../../components/feed/language-scope';
 import type { Video } from '../../database/schema';
-import { formatDate, useTranslation, type Translate } from '../../i18n';
+import { formatDate } from '../../i18n';
 import { Icon, Text, Touchable, useTheme, type TextProps } from '../../ui';
-import { formatDuration } from './format-duration';
 import { VideoThumbnail } from './video-thumbnail';
 
 type VideoLinkProps = { video: Video; onPress: () => void };
-
-function describeVideo({ title, durationSec }: Video, t: Translate): string {
-  return `${title}. ${t('videos.duration', { duration: formatDuration(durationSec) })}`;
-}
 
 type VideoCaptionProps = { video: Video; titleProps?: TextProps };
 
@@ -31,11 +26,9 @@ export function VideoCaption({ video, titleProps }: VideoCaptionProps): ReactNod
 }
 
 export function VideoCard({ video, onPress }: VideoLinkProps): ReactNode {
-  const { t } = useTranslation();
   const { elevation } = useTheme();
   return (
     <Touchable
-      aria-label={describeVideo(video, t)}
       onPress={onPress}
       containerClassName="mb-gap"
       className="rounded-card bg-surface p-1.5"
@@ -53,13 +46,8 @@ export function VideoCard({ video, onPress }: VideoLinkProps): ReactNode {
 }
 
 export function VideoRow({ video, onPress }: VideoLinkProps): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Touchable
-      aria-label={describeVideo(video, t)}
-      onPress={onPress}
-      className="flex-row items-center gap-gap p-gap"
-    >
+    <Touchable onPress={onPress} className="flex-row items-center gap-gap p-gap">
       <View className="w-32">
         <VideoThumbnail video={video} />
       </View>

@@ -21,8 +21,7 @@ export function VideoThumbnail({ video }: { video: Video }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View className="absolute bottom-1.5 end-1.5 flex-row items-center gap-1 rounded-pill bg-onBrand px-2 py-0.5">
-        <Icon name="play" isFilled color="brand" size={11} />
+      <View className="absolute bottom-1.5 end-1.5 rounded-pill bg-onBrand px-2 py-0.5">
         <Text size="caption" weight="semibold" color="brand" isMono>
           {formatDuration(video.durationSec)}
         </Text>

@@ -2,7 +2,6 @@ import type { ArabicCatalog } from '../catalog';
 import type { videos as english } from '../en/videos';
 
 export const videos: ArabicCatalog<typeof english> = {
-  duration: 'المدة %{duration}',
   unavailable: 'الفيديو غير متاح، يُرجى المحاولة من جديد',
   more: 'فيديوهات أخرى',
   showAll: 'عرض كل الفيديوهات',

@@ -1,5 +1,4 @@
 export const videos = {
-  duration: 'Duration %{duration}',
   unavailable: 'Video unavailable, try again',
   more: 'More videos',
   showAll: 'Show all videos',
