@@ -1,0 +1,40 @@
+import { FACTORS } from '../../../test/support/fixtures';
+import type { Scenario } from '../scenario';
+
+const NAMES = { ar: ['ليلى', 'عمر'], en: ['Layla', 'Omar'] } as const;
+
+export const runScenario: Scenario = async ({ t, language, openApp, capture }) => {
+  const [firstName, secondName] = NAMES[language];
+  const periodName = t('profile.periods.namePlaceholder');
+  const ratioPeriods = [
+    { id: 'period-1', name: periodName, startMinute: 360, endMinute: 600, carbRatio: 15, isf: 60 },
+  ];
+  const seed = {
+    profiles: [{ ...FACTORS, isf: 80, name: firstName, ratioPeriods }, { name: secondName }],
+  };
+
+  let page = await openApp({ path: '/profile', seed });
+  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+  await capture('profile');
+  await clickButton(t('profile.periods.title'));
+  await capture('periods');
+  await clickButton(periodName);
+  await capture('period-form');
+  await page.getByLabel(t('profile.periods.name')).fill('');
+  await clickButton(t('common.back'));
+  await capture('discard-dialog');
+
+  page = await openApp({ path: '/people', seed });
+  await capture('people');
+  await clickButton(t('profile.people.add'));
+  await clickButton(t('common.save'));
+  await capture('add-person-error');
+
+  page = await openApp({ path: '/profile' });
+  await capture('profile-empty');
+  await clickButton(t('profile.periods.title'));
+  await capture('periods-empty');
+  await clickButton(t('common.back'));
+  await clickButton(t('profile.targets.title'));
+  await capture('targets');
+};
