@@ -34,7 +34,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   );
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDirty={form.formState.isDirty} onClose={onClose}>
       {children}
       {saveAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
       <Button

@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from '../i18n/use-translation';
-import { ConfirmDialog } from './confirm-dialog';
+import { DiscardDialog } from './discard-dialog';
 
 export type DiscardGuard = {
   /** Render this in the form's screen. */
@@ -13,7 +12,6 @@ export type DiscardGuard = {
 
 /** Asks before a back button or gesture removes a screen whose form `isDirty`. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
@@ -31,12 +29,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       isDisabledRef.current = true;
     },
     discardDialog: blockedAction && (
-      <ConfirmDialog
-        isDestructive
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
+      <DiscardDialog
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

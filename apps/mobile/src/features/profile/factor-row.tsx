@@ -43,7 +43,7 @@ export function FactorRow({
             {formatQuantity(name, value, unit)}
           </Text>
         )}
-        <Text size="caption" color={secondaryColor} className="min-w-[76px]">
+        <Text size="caption" color={secondaryColor} className="w-[100px]">
           {value === null ? t('profile.notSet') : getFactorUnit(name, unit, t)}
         </Text>
       </View>
