@@ -11,7 +11,7 @@ export function createDevServices(): Services {
       ? createDemoSeed(services.getNowMs(), 'ar')
       : undefined;
   const { apiUrl, seed = demoSeed } = globalThis.miqdarLaunchOptions ?? {};
-  if (apiUrl !== undefined) services.httpClient.defaults.baseURL = apiUrl;
+  services.httpClient.defaults.baseURL = apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
   return {
     ...services,

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
@@ -44,7 +45,7 @@ export function createDeviceServices(): Services {
   return {
     openSqlConnection: openDeviceSqlConnection,
     keyValueStorage,
-    httpClient: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    httpClient: axios.create({ baseURL: Constants.expoConfig?.extra?.apiUrl }),
     layoutDirection,
     dateTimePicker: deviceDateTimePicker,
     files: deviceFiles,
