@@ -26,5 +26,6 @@ export function createBrowserServices(): Services {
       return () => abortController.abort();
     },
     playHaptic() {},
+    startSystemTimer: globalThis.miqdarLaunchOptions?.hasSystemTimer ? async () => {} : null,
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@miqdar/clinical';
 import { FACTORS, NOW_MS } from '../../../test/support/fixtures';
-import { createCalculatorActions } from '../calculator-actions';
+import { createCalculatorActions } from '../../../test/browser/support/calculator-actions';
 import type { Scenario } from '../scenario';
 
 const NAMES = {

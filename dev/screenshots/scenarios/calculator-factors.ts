@@ -1,4 +1,4 @@
-import { createCalculatorActions } from '../calculator-actions';
+import { createCalculatorActions } from '../../../test/browser/support/calculator-actions';
 import type { Scenario } from '../scenario';
 
 export const runScenario: Scenario = async ({ t, openApp, capture }) => {

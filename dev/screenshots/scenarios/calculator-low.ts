@@ -1,5 +1,5 @@
 import { FACTORS } from '../../../test/support/fixtures';
-import { createCalculatorActions } from '../calculator-actions';
+import { createCalculatorActions } from '../../../test/browser/support/calculator-actions';
 import type { Scenario } from '../scenario';
 
 const captureTreatment: Scenario = async ({ t, openApp, capture }) => {
@@ -40,9 +40,13 @@ const captureDoctorAmount: Scenario = async ({ t, openApp, capture }) => {
 };
 
 const captureMissingFactors: Scenario = async ({ t, openApp, capture }) => {
-  const page = await openApp({ path: '/calculator/low' });
-  await createCalculatorActions(page, t).fillField('calculator.fields.glucose', '62');
+  const page = await openApp({ path: '/calculator/low', hasSystemTimer: true });
+  const { fillField, pressButton } = createCalculatorActions(page, t);
+  await fillField('calculator.fields.glucose', '62');
   await capture('no-factors');
+  await pressButton('calculator.low.save');
+  await pressButton('recheck.setTimer');
+  await capture('android-timer');
 };
 
 export const runScenario: Scenario = async (context) => {

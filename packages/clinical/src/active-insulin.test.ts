@@ -117,6 +117,12 @@ describe('active insulin prefill', () => {
     expect(calculateDefault(entries, 1).defaultUnits).toBeCloseTo(1.764, 3);
   });
 
+  test('finds the carbs of a dose whose action has almost ended', () => {
+    const entries = [createClinicalEntry(320, { carbsG: 40 }), createRapidDoseEntry(290, 2)];
+
+    expect(calculateDefault(entries).defaultUnits).toBe(0);
+  });
+
   test('does not treat 0 g as food', () => {
     expect(calculateDefault([{ ...mealDose, carbsG: 0 }]).defaultUnits).toBe(3);
   });

@@ -48,19 +48,20 @@ export function calculateDefaultActiveInsulin(input: {
   correctionUnits: number;
   targetLowMgdl: number;
 }): DefaultActiveInsulin {
-  const { entries, nowMs, durationMinutes, correctionUnits, targetLowMgdl } = input;
+  const { nowMs, durationMinutes, correctionUnits, targetLowMgdl } = input;
+  const mealWindowMs = THRESHOLDS.mealDoseWindowMinutes * MINUTE_MS;
+  const startMs = nowMs - durationMinutes * MINUTE_MS - mealWindowMs;
+  const entries = input.entries.filter((entry) => entry.takenAt >= startMs);
   // Carbs taken for a low get no insulin, so they do not turn a nearby dose into a meal dose.
   const meals = entries.filter(
     (entry) =>
       hasCarbs(entry) && (entry.insulinKind === 'rapid' || !isLowTreatment(entry, targetLowMgdl)),
   );
-  const mealWindowMs = THRESHOLDS.mealDoseWindowMinutes * MINUTE_MS;
 
   let mealDoseUnits = 0;
   let otherDoseUnits = 0;
   for (const dose of getRapidDoses(entries)) {
     const activeUnits = calculateActiveInsulin({ doses: [dose], nowMs, durationMinutes });
-    if (activeUnits === 0) continue;
     if (meals.some((meal) => Math.abs(meal.takenAt - dose.takenAtMs) <= mealWindowMs)) {
       mealDoseUnits += activeUnits;
     } else {

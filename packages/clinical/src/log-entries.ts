@@ -20,9 +20,13 @@ export function getEntryReading(
 }
 
 export function getRapidDoses(entries: readonly ClinicalEntry[]): InsulinDose[] {
-  return entries.flatMap(({ takenAt, insulinKind, insulinUnits }) =>
-    insulinKind === 'rapid' && insulinUnits !== null ? [{ takenAtMs: takenAt, insulinUnits }] : [],
-  );
+  const doses: InsulinDose[] = [];
+  for (const { takenAt, insulinKind, insulinUnits } of entries) {
+    if (insulinKind === 'rapid' && insulinUnits !== null) {
+      doses.push({ takenAtMs: takenAt, insulinUnits });
+    }
+  }
+  return doses;
 }
 
 export function findLastRapidDose(entries: readonly ClinicalEntry[]): InsulinDose | null {

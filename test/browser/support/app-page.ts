@@ -29,6 +29,7 @@ export async function openAppPage(
     nowMs = NOW_MS,
     apiUrl,
     sqlFault,
+    hasSystemTimer,
     deviceScaleFactor,
   }: AppPageOptions,
 ): Promise<Page> {
@@ -50,6 +51,7 @@ export async function openAppPage(
     apiUrl: apiUrl ?? `${previewUrl}${UNREACHABLE_API_PATH}`,
     seed: seed ?? undefined,
     sqlFault,
+    hasSystemTimer,
   };
   await context.addInitScript(`globalThis.miqdarLaunchOptions = ${JSON.stringify(launchOptions)}`);
 

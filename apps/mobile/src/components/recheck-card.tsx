@@ -43,9 +43,10 @@ function Countdown({ treatedAtMs, dueAtMs, onEnterReading }: CountdownProps): Re
   const remainingSeconds = Math.ceil((dueAtMs - nowMs) / SECOND_MS);
   const elapsedPercent = Math.max(0, (100 * (nowMs - treatedAtMs)) / (dueAtMs - treatedAtMs));
   const isDue = remainingSeconds <= 0;
-  const title = isDue
-    ? t('recheck.dueTitle')
-    : t('recheck.waitingTitle', { time: formatDate(dueAtMs, 'time', language) });
+  const title = t(isDue ? 'recheck.dueTitle' : 'recheck.waitingTitle');
+  const caption = isDue
+    ? t('recheck.treatedAt', { time: formatRecentTime(treatedAtMs, nowMs, language) })
+    : t('recheck.dueAt', { time: formatDate(dueAtMs, 'time', language) });
 
   useAnnouncement(isDue ? title : null);
 
@@ -58,7 +59,7 @@ function Countdown({ treatedAtMs, dueAtMs, onEnterReading }: CountdownProps): Re
             {title}
           </Text>
           <Text size="caption" color="textSecondary">
-            {t('recheck.treatedAt', { time: formatRecentTime(treatedAtMs, nowMs, language) })}
+            {caption}
           </Text>
         </View>
         {!isDue && (

@@ -23,6 +23,8 @@ export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'editable'
   ref?: Ref<InputHandle>;
   isNumeric?: boolean;
   isCentered?: boolean;
+  /** Reduces the padding, for two fields side by side on a narrow phone. */
+  isDense?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
   leading?: ReactNode;
@@ -37,6 +39,7 @@ export function Input({
   ref,
   isNumeric = false,
   isCentered = false,
+  isDense = false,
   isInvalid = false,
   isDisabled = false,
   leading,
@@ -80,7 +83,8 @@ export function Input({
       tabIndex={-1}
       onPress={focusInput}
       className={clsx(
-        'flex-row items-center gap-1.5 rounded-input border px-3',
+        'flex-row items-center rounded-input border',
+        isDense ? 'gap-1 px-2' : 'gap-1.5 px-3',
         isDisabled ? 'bg-neutralContainer' : 'bg-surface',
       )}
       style={{

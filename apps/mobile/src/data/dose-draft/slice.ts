@@ -100,6 +100,7 @@ export const doseDraftSlice = createSlice({
 
 export const {
   glucoseChanged,
+  loggedReadingSent,
   targetTyped,
   activeInsulinTyped,
   activeInsulinReset,

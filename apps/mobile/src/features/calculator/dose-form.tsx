@@ -1,6 +1,7 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GlucoseField, MeterLimitChips } from '../../components/glucose-field';
 import { selectMealNote } from '../../data/dose-draft/meal-slice';
 import type { DoseTab } from '../../data/dose-draft/slice';
@@ -12,28 +13,38 @@ import type { DoseInputs } from './evaluate-dose';
 import { useDoseFields } from './use-dose-fields';
 import type { DoseSnapshot } from './use-dose-snapshot';
 
+// Window widths, divided by the font scale, under which "10.4" and its unit would be clipped.
+const MIN_REGULAR_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 298;
+
 type DoseFormProps = { tab: DoseTab; snapshot: DoseSnapshot; inputs: DoseInputs; isLow: boolean };
 
 export function DoseForm({ tab, snapshot, inputs, isLow }: DoseFormProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const fields = useDoseFields(snapshot, inputs);
   const mealNote = useAppSelector(selectMealNote);
   // The unit hints are too long for half of the card's width.
   const { error: glucoseError, ...glucoseField } = fields.glucose;
 
+  const isDense = width / fontScale < MIN_REGULAR_WIDTH;
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const rowClassName = clsx('gap-2', hasTwoColumns && 'flex-row');
+  const layoutProps = { isDense, className: clsx(hasTwoColumns && 'flex-1') };
+
   return (
-    <Card hasPadding={false} className="gap-2 px-card py-3">
-      <View className="flex-row gap-2.5">
+    <Card hasPadding={false} className={clsx('gap-2 py-3', isDense ? 'px-3' : 'px-card')}>
+      <View className={rowClassName}>
         <GlucoseField
           {...glucoseField}
+          {...layoutProps}
           meterLimit={fields.meterLimit.value}
           isInvalid={glucoseError !== undefined}
-          className="flex-1"
         />
-        {tab === 'meal' && <NumberField {...fields.carbs} isDisabled={isLow} className="flex-1" />}
-        {tab === 'low' && <NumberField {...fields.target} selectTextOnFocus className="flex-1" />}
+        {tab === 'meal' && <NumberField {...fields.carbs} {...layoutProps} isDisabled={isLow} />}
+        {tab === 'low' && <NumberField {...fields.target} {...layoutProps} selectTextOnFocus />}
         {tab === 'correction' && (
-          <View className="flex-1 justify-end pb-1">
+          <View className={clsx('justify-end pb-1', layoutProps.className)}>
             <MeterLimitChips {...fields.meterLimit} />
           </View>
         )}
@@ -54,20 +65,20 @@ export function DoseForm({ tab, snapshot, inputs, isLow }: DoseFormProps): React
           )}
         </View>
       )}
-      {tab === 'meal' && mealNote !== '' && (
-        <Text size="caption" color="primary" numberOfLines={2}>
+      {tab === 'meal' && !isLow && mealNote !== '' && (
+        <Text size="caption" color="primary" numberOfLines={1}>
           {mealNote}
         </Text>
       )}
       {tab !== 'low' && (
-        <View className="flex-row gap-2.5">
-          <NumberField {...fields.target} selectTextOnFocus isDisabled={isLow} className="flex-1" />
+        <View className={rowClassName}>
+          <NumberField {...fields.target} {...layoutProps} selectTextOnFocus isDisabled={isLow} />
           <NumberField
             {...fields.activeInsulin}
+            {...layoutProps}
             value={isLow ? '' : fields.activeInsulin.value}
             selectTextOnFocus
             isDisabled={isLow}
-            className="flex-1"
           />
         </View>
       )}

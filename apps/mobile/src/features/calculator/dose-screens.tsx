@@ -58,7 +58,9 @@ function DoseScreenContent({ tab }: { tab: DoseTab }): ReactNode {
           isAlert
           tone="low"
           icon="lowGlucose"
-          title={t('calculator.low.banner', { minutes: THRESHOLDS.recheckMinutes })}
+          // The keyboard can cover the result card, so the banner repeats the amount.
+          title={t('calculator.low.banner', { carbsG: outcome.plan.carbsG })}
+          description={t('calculator.low.bannerRecheck', { minutes: THRESHOLDS.recheckMinutes })}
         />
       )}
       <DoseForm tab={tab} snapshot={snapshot} inputs={inputs} isLow={isLow} />

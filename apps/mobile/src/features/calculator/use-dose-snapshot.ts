@@ -13,6 +13,7 @@ import { selectRecentEntries } from '../../data/log/slice';
 import { selectActiveProfile } from '../../data/profile/selectors';
 import { selectGlucoseUnit } from '../../data/settings/slice';
 import type { Profile } from '../../database/schema';
+import { getMinuteOfDay } from '../../i18n';
 import { useServices } from '../../services/services-context';
 import { useNowMs } from '../../services/use-now-ms';
 
@@ -66,9 +67,4 @@ function useResumeCount(isEnabled: boolean): number {
     [isEnabled, subscribeToForeground],
   );
   return resumeCount;
-}
-
-function getMinuteOfDay(timeMs: number): number {
-  const date = new Date(timeMs);
-  return date.getHours() * 60 + date.getMinutes();
 }

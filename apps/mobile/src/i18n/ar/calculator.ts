@@ -25,7 +25,7 @@ export const calculator: ArabicCatalog<typeof english> = {
   missingFactors: {
     title: 'يُرجى ضبط المعاملات أولًا',
     description: 'حساب الجرعة يحتاج إلى معامل الكربوهيدرات ومعامل التصحيح.',
-    lowDescription: 'علاج الهبوط الآن، وضبط المعاملات بعده.',
+    lowDescription: 'لكن علاج الهبوط لا ينتظر.',
     action: 'فتح المعاملات',
   },
   dose: {
@@ -64,13 +64,14 @@ export const calculator: ArabicCatalog<typeof english> = {
     givenHint: 'الجرعة المحسوبة %{dose}. يمكن تعديلها إن أُعطيت كمية مختلفة.',
   },
   low: {
-    banner: 'علاج الهبوط أولًا، ثم إعادة القياس بعد %{minutes} دقيقة.',
+    banner: 'علاج الهبوط أولًا: %{carbsG} غ من السكر السريع',
+    bannerRecheck: 'ثم إعادة القياس بعد %{minutes} دقيقة.',
     title: 'كربوهيدرات سريعة الآن',
     doctorTitle: 'كربوهيدرات سريعة الآن · الكمية التي حدّدها الطبيب',
     calculated: 'الكمية المحسوبة: %{carbsG} غ',
     minimum: 'الحد الأدنى %{carbsG} غ',
     largeResult:
-      'هذه كمية أكبر من المعتاد. يُعطى %{carbsG} غ الآن، ثم يُعاد القياس وتُراجَع المعاملات.',
+      'الكمية المحسوبة أكبر من المعتاد. يُعطى %{carbsG} غ الآن، ثم يُعاد القياس وتُراجَع المعاملات.',
     askDoctor: 'يُستحسن سؤال الطبيب عن الكمية',
     askDoctorDescription: 'الصغار يحتاجون غالبًا إلى أقل من 15 غ. يمكن حفظ الكمية في الملف الشخصي.',
     juiceAmount: 'نحو %{juiceMl} مل',

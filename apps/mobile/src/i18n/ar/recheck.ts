@@ -2,7 +2,8 @@ import type { ArabicCatalog } from '../catalog';
 import type { recheck as english } from '../en/recheck';
 
 export const recheck: ArabicCatalog<typeof english> = {
-  waitingTitle: 'إعادة القياس %{time}',
+  waitingTitle: 'إعادة القياس',
+  dueAt: 'موعدها %{time}',
   dueTitle: 'حان وقت إعادة القياس',
   treatedAt: 'عولج الهبوط عند %{time}',
   enterReading: 'إدخال القراءة الجديدة',

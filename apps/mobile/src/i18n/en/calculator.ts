@@ -22,7 +22,7 @@ export const calculator = {
   missingFactors: {
     title: 'Set your factors first',
     description: 'A dose needs the carb ratio and the sensitivity factor.',
-    lowDescription: 'Treat the low now. Factors can wait until afterwards.',
+    lowDescription: 'But treat this low now.',
     action: 'Open Factors',
   },
   dose: {
@@ -61,12 +61,14 @@ export const calculator = {
     givenHint: 'Calculated: %{dose}. Change it if a different amount was given.',
   },
   low: {
-    banner: 'Treat the low first and recheck in %{minutes} minutes.',
+    banner: 'Treat the low first: %{carbsG} g of fast carbs',
+    bannerRecheck: 'Then recheck in %{minutes} minutes.',
     title: 'Fast carbohydrate now',
     doctorTitle: "Fast carbohydrate now · your doctor's amount",
     calculated: 'Calculated: %{carbsG} g',
     minimum: 'At least %{carbsG} g',
-    largeResult: 'That is unusually large. Give %{carbsG} g now, recheck, and check the factors.',
+    largeResult:
+      'The calculated amount is unusually large. Give %{carbsG} g now, recheck, and check the factors.',
     askDoctor: 'Ask your doctor for an amount',
     askDoctorDescription: 'Small children often need less than 15 g. Save the amount in Profile.',
     juiceAmount: 'About %{juiceMl} mL',
@@ -75,8 +77,8 @@ export const calculator = {
     sugar: 'sugar in water',
     cannotSwallow: "Unconscious or can't swallow?",
     save: 'Save and recheck in %{minutes} min',
-    emptyTitle: 'Enter the reading to see how much to give',
-    emptyDescription: 'Under %{targetLow} %{unit} is a low, and needs fast sugar now.',
+    emptyTitle: 'Enter the reading',
+    emptyDescription: 'Under %{targetLow} %{unit}, you will see how much fast sugar to give.',
     steps: 'Steps for treating a low',
     notLow: 'This reading is not a low',
     notLowDescription: 'A low is under %{targetLow} %{unit}. With signs of a low, test again.',

@@ -11,6 +11,12 @@ export const factors = {
     isf: '1 unit lowers glucose by %{value}',
     raiseFactor: '1 g raises glucose by %{value}',
   },
+  formulas: {
+    carbRatio: 'Left empty: 500 ÷ total daily dose',
+    isf: 'Left empty: %{constant} ÷ total daily dose',
+    raiseFactor: 'Left empty: ISF ÷ CR',
+  },
+  setByHand: 'Set by hand',
   tddHint: 'All the insulin of a usual day: rapid and basal together.',
   resultTitle: 'For rapid-acting insulin',
   missing: 'Not set',

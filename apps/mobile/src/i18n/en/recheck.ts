@@ -1,5 +1,6 @@
 export const recheck = {
-  waitingTitle: 'Recheck at %{time}',
+  waitingTitle: 'Recheck',
+  dueAt: 'Due at %{time}',
   dueTitle: 'Time to test again',
   treatedAt: 'Low treated at %{time}',
   enterReading: 'Enter the new reading',
@@ -7,5 +8,5 @@ export const recheck = {
   timerLabel: 'Recheck glucose',
   timerSet: "The phone's timer is set",
   timerFailed: "Couldn't set the timer. Set one in your clock app.",
-  doesNotRing: 'This countdown does not ring. Set a timer in your clock app.',
+  doesNotRing: 'This countdown does not ring, so set a timer too.',
 };

@@ -1,6 +1,7 @@
 import {
   FACTOR_NAMES,
   formatQuantity,
+  getOverriddenFactorNames,
   resolveRaiseFactor,
   type FactorName,
   type ProfileFactors,
@@ -19,6 +20,9 @@ type FactorsCardProps = { factors: ProfileFactors | null; isEdited: boolean };
 export function FactorsCard({ factors, isEdited }: FactorsCardProps): ReactNode {
   const { t } = useTranslation();
   const values = factors && { ...factors, raiseFactor: resolveRaiseFactor(factors) };
+  // Without a daily dose every factor is typed, so the label would distinguish nothing.
+  const overriddenNames =
+    factors === null || factors.tdd === null ? [] : getOverriddenFactorNames(factors);
   const title = t(isEdited ? 'factors.unsavedTitle' : 'factors.resultTitle');
 
   return (
@@ -26,7 +30,11 @@ export function FactorsCard({ factors, isEdited }: FactorsCardProps): ReactNode 
       <ResultHeading title={title} color="onHeroSecondary" period={null} />
       {FACTOR_NAMES.map((name) => (
         <Fragment key={name}>
-          <FactorRow name={name} value={values?.[name] ?? null} />
+          <FactorRow
+            name={name}
+            value={values?.[name] ?? null}
+            isOverridden={overriddenNames.includes(name)}
+          />
           <HeroDivider />
         </Fragment>
       ))}
@@ -35,7 +43,9 @@ export function FactorsCard({ factors, isEdited }: FactorsCardProps): ReactNode 
   );
 }
 
-function FactorRow({ name, value }: { name: FactorName; value: number | null }): ReactNode {
+type FactorRowProps = { name: FactorName; value: number | null; isOverridden: boolean };
+
+function FactorRow({ name, value, isOverridden }: FactorRowProps): ReactNode {
   const { t } = useTranslation();
   const unit = useAppSelector(selectGlucoseUnit);
   const label = t(`factors.names.${name}`);
@@ -56,7 +66,7 @@ function FactorRow({ name, value }: { name: FactorName; value: number | null }):
           {label}
         </Text>
         <Text size="caption" color="onHeroSecondary">
-          {meaning}
+          {isOverridden ? `${t('factors.setByHand')} · ${meaning}` : meaning}
         </Text>
       </View>
       <View className="items-end">

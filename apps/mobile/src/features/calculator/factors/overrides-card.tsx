@@ -1,4 +1,9 @@
-import { FACTOR_NAMES } from '@miqdar/clinical';
+import {
+  convertFromMgdl,
+  FACTOR_NAMES,
+  ISF_CONSTANT_MGDL,
+  type FactorName,
+} from '@miqdar/clinical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeFactor } from '../../../components/factor-text';
@@ -14,6 +19,13 @@ export function OverridesCard({ form }: { form: FactorsForm }): ReactNode {
   const { fields, factors } = form;
   const hasOverrides = FACTOR_NAMES.some((name) => fields[name].value !== '');
 
+  function getHint(name: FactorName): string {
+    const override = factors === null || fields[name].value === '' ? null : factors[name];
+    return override === null
+      ? t(`factors.formulas.${name}`, { constant: convertFromMgdl(ISF_CONSTANT_MGDL, unit) })
+      : describeFactor(name, override, unit, t);
+  }
+
   return (
     <Card className="gap-gap">
       <View>
@@ -24,11 +36,9 @@ export function OverridesCard({ form }: { form: FactorsForm }): ReactNode {
           {t('factors.overridesHint')}
         </Text>
       </View>
-      {FACTOR_NAMES.map((name) => {
-        const override = factors === null || fields[name].value === '' ? null : factors[name];
-        const hint = override === null ? undefined : describeFactor(name, override, unit, t);
-        return <NumberField key={name} {...fields[name]} hint={hint} />;
-      })}
+      {FACTOR_NAMES.map((name) => (
+        <NumberField key={name} {...fields[name]} hint={getHint(name)} />
+      ))}
       {hasOverrides && fields.tdd.value !== '' && (
         <Button
           isCompact

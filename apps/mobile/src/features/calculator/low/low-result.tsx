@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RecheckCard } from '../../../components/recheck-card';
 import { openSafetyPage } from '../../../components/safety-topics';
 import { useTranslation } from '../../../i18n';
-import { Banner, Button, ErrorBanner, ListGroup, ListRow } from '../../../ui';
+import { Button, ErrorBanner, ListGroup, ListRow } from '../../../ui';
 import type { LowOutcome } from '../evaluate-dose';
 import type { DoseSnapshot } from '../use-dose-snapshot';
 import { useSaveResult } from '../use-save-result';
@@ -20,10 +20,11 @@ export function LowResult({ snapshot, outcome: { reading, plan } }: LowResultPro
   return (
     <>
       <LowTreatmentCard snapshot={snapshot} plan={plan} />
-      <Banner
-        tone="veryLow"
+      <Button
+        isCompact
+        variant="danger"
         icon="warning"
-        title={t('calculator.low.cannotSwallow')}
+        label={t('calculator.low.cannotSwallow')}
         onPress={() => openSafetyPage('unconscious')}
       />
       {saveAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}

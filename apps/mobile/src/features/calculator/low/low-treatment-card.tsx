@@ -18,7 +18,11 @@ export function LowTreatmentCard({ snapshot, plan }: LowTreatmentCardProps): Rea
   const isCalculatedAmount = !plan.isDoctorAmount && !plan.isLargeResult;
 
   return (
-    <Card className="gap-2" style={{ borderWidth: 1.5, borderColor: colors.low }}>
+    <Card
+      hasPadding={false}
+      className="gap-2 px-card py-3"
+      style={{ borderWidth: 1.5, borderColor: colors.low }}
+    >
       <View>
         <ResultHeading title={title} color="textSecondary" period={snapshot.factors.period} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -65,25 +69,28 @@ export function LowTreatmentCard({ snapshot, plan }: LowTreatmentCardProps): Rea
 function Arithmetic({ snapshot, plan }: LowTreatmentCardProps): ReactNode {
   const { t } = useTranslation();
   const { targetMgdl, glucoseMgdl, raiseFactor } = plan;
-  return (
-    <View className="items-end">
-      {raiseFactor === null ? (
+  if (raiseFactor === null) {
+    return (
+      <View>
         <Text size="caption" weight="semibold" color="textSecondary">
           {t('calculator.missingFactors.title')}
         </Text>
-      ) : (
-        <Text isMono size="caption" color="textSecondary">
-          {formatGlucoseFormula(
-            { higherMgdl: targetMgdl, lowerMgdl: glucoseMgdl, factorMgdl: raiseFactor },
-            snapshot.unit,
-          )}
+        <Text size="caption" color="textSecondary">
+          {t('calculator.missingFactors.lowDescription')}
         </Text>
-      )}
+      </View>
+    );
+  }
+
+  const operands = { higherMgdl: targetMgdl, lowerMgdl: glucoseMgdl, factorMgdl: raiseFactor };
+  return (
+    <View className="items-end">
+      <Text isMono size="label" color="textSecondary">
+        {formatGlucoseFormula(operands, snapshot.unit)}
+      </Text>
       {plan.isMinimumApplied && (
         <Text size="caption" color="textSecondary">
-          {raiseFactor === null
-            ? t('calculator.missingFactors.lowDescription')
-            : t('calculator.low.minimum', { carbsG: THRESHOLDS.minLowTreatmentG })}
+          {t('calculator.low.minimum', { carbsG: THRESHOLDS.minLowTreatmentG })}
         </Text>
       )}
     </View>

@@ -31,7 +31,7 @@ import type { Services } from '../../../services/services';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
-const LOW_BANNER = 'Treat the low first and recheck in 15 minutes.';
+const LOW_BANNER = /^Treat the low first/;
 const SAVE_LABEL = 'Save and recheck in 15 min';
 
 describe('low state', () => {
@@ -44,6 +44,7 @@ describe('low state', () => {
       await openTab(tabName);
 
       expect(screen.getByText(LOW_BANNER)).toBeOnTheScreen();
+      expect(screen.getByText('Then recheck in 15 minutes.')).toBeOnTheScreen();
       expect(getLowCarbs()).toBe('15 grams');
     },
   );
@@ -131,6 +132,15 @@ describe('amount to give', () => {
 
     expect(screen.getByText('Calculated: 31 g')).toBeOnTheScreen();
     expect(screen.getByText(/Give 15 g now, recheck, and check the factors/)).toBeOnTheScreen();
+  });
+
+  test('is saved as 15 g for a result above 30 g', async () => {
+    const device = await openCalculator('low', { profiles: [{ carbRatio: 100, isf: 5 }] });
+    await fillField('Current glucose', '60');
+
+    await pressButton(SAVE_LABEL);
+
+    expect(device.getRows('log_entries')).toMatchObject([{ carbs_g: 15 }]);
   });
 
   test('is also given in juice and sugar', async () => {

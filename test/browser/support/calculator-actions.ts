@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import type { Translate, TranslationKey } from '../../apps/mobile/src/i18n/translator';
+import type { Translate, TranslationKey } from '../../../apps/mobile/src/i18n/translator';
 
 const TYPING_PAUSE_WAIT_MS = 1000;
 

@@ -1,0 +1,65 @@
+import { describe, expect, test } from '@jest/globals';
+import type { SeedEntry } from '../../../../../dev/demo-data/seed';
+import { FakeDevice } from '../../../../../test/support/fake-device';
+import { createStore, type AppStore } from '../../store/create-store';
+import { startApp } from '../session/thunks';
+import { glucoseChanged, loggedReadingSent } from './slice';
+import { saveResult, type CalculatorResult } from './thunks';
+
+const TYPED_READING = { text: '60', meterLimit: null };
+const TREATMENT: CalculatorResult = { tab: 'low', reading: 60, carbsG: 17, insulinUnits: 0 };
+
+async function sendLoggedLow(
+  fields: Partial<SeedEntry>,
+): Promise<{ device: FakeDevice; store: AppStore }> {
+  const device = new FakeDevice();
+  const takenAtMs = device.services.getNowMs();
+  await device.applySeed({
+    entries: [{ id: 'low', takenAt: takenAtMs, glucoseMgdl: 60, ...fields }],
+  });
+  const store = createStore(device.services);
+  await store.dispatch(startApp());
+  store.dispatch(loggedReadingSent({ ...TYPED_READING, entryId: 'low', takenAtMs }));
+  return { device, store };
+}
+
+describe('saving the treatment of a low that is already logged', () => {
+  test('adds the carbs to its entry', async () => {
+    const { device, store } = await sendLoggedLow({});
+
+    await store.dispatch(saveResult(TREATMENT));
+
+    expect(device.getRows('log_entries')).toMatchObject([{ glucose_mgdl: 60, carbs_g: 17 }]);
+  });
+
+  test('adds an entry without the reading when its entry has carbs', async () => {
+    const { device, store } = await sendLoggedLow({ carbsG: 10 });
+
+    await store.dispatch(saveResult(TREATMENT));
+
+    expect(device.getRows('log_entries')).toMatchObject([
+      { glucose_mgdl: 60, carbs_g: 10 },
+      { glucose_mgdl: null, carbs_g: 17 },
+    ]);
+  });
+
+  test('adds no carbs to an entry with a rapid dose', async () => {
+    const { device, store } = await sendLoggedLow({ insulinUnits: 2, insulinKind: 'rapid' });
+
+    await store.dispatch(saveResult(TREATMENT));
+
+    expect(device.getRows('log_entries')).toMatchObject([{ carbs_g: null }, { carbs_g: 17 }]);
+  });
+
+  test('logs a reading that was typed again as a new one', async () => {
+    const { device, store } = await sendLoggedLow({});
+    store.dispatch(glucoseChanged({ ...TYPED_READING, nowMs: device.services.getNowMs() }));
+
+    await store.dispatch(saveResult(TREATMENT));
+
+    expect(device.getRows('log_entries')).toMatchObject([
+      { glucose_mgdl: 60, carbs_g: null },
+      { glucose_mgdl: 60, carbs_g: 17 },
+    ]);
+  });
+});
