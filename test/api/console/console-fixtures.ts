@@ -5,9 +5,9 @@ import { startTestConsole } from './start-test-console';
 
 /** Gives each test the API and the console on a new database. */
 export const test = baseTest
-  .extend('backendOptions', { hasSampleContent: false })
-  .extend('backend', async ({ backendOptions }, { onCleanup }) => {
-    const backend = await startBackend(backendOptions);
+  // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
+  .extend('backend', async ({}, { onCleanup }) => {
+    const backend = await startBackend();
     onCleanup(backend.close);
     return backend;
   })

@@ -1,9 +1,9 @@
 import { ARTICLE_CATEGORIES, getArticleCategoryName } from '@miqdar/api-contract';
+import { getArticleCategoryIcon } from '@miqdar/design-tokens';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { articleStatus, type ArticleRow } from '../../database/schema';
 import { renderArticleHtml } from '../../feed/article-html';
 import { deleteArticle, unpublishArticle } from '../../feed/articles';
-import { getArticleIconName } from '../category-icons';
 import type { ConsoleContext } from '../console-context';
 import { findOption, readTextFields, type FormErrors } from '../http/forms';
 import { readId, requireFound, requireUuid } from '../http/not-found';
@@ -98,7 +98,7 @@ export function registerArticleRoutes(server: FastifyInstance, context: ConsoleC
       filter,
       ...page,
       getArticleCategoryName,
-      getArticleIconName,
+      getArticleCategoryIcon,
     });
   });
 

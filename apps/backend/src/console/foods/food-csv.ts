@@ -1,4 +1,4 @@
-import { tokenizeSearchText } from '@miqdar/text';
+import { isBlank, tokenizeSearchText } from '@miqdar/text';
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { STRINGS } from '../i18n';
@@ -32,6 +32,7 @@ type HeaderLocation = { delimiter: string; rowIndex: number; header: Header };
 
 const DELIMITERS = [',', ';', '\t', '|', '؛'];
 const HEADER_SEARCH_ROW_COUNT = 20;
+const HEADER_SEARCH_LENGTH = 20_000;
 
 function normalizeHeading(heading: string): string {
   return tokenizeSearchText(heading).join('');
@@ -77,8 +78,9 @@ function locateHeader(text: string): HeaderLocation | undefined {
 function findHeaderError({ header, rowIndex }: HeaderLocation): CsvFileError | undefined {
   const rowNumber = rowIndex + 1;
   const missingNames = FOOD_FIELD_NAMES.filter((name) => !header.includes(name));
-  if (missingNames.length > 0)
+  if (missingNames.length > 0) {
     return { kind: 'missingColumns', rowNumber, columnNames: missingNames };
+  }
 
   const columnNames = CSV_COLUMN_NAMES.filter(
     (name) => header.indexOf(name) !== header.lastIndexOf(name),
@@ -102,11 +104,12 @@ function readRows(
 ): CsvTable | CsvFileError {
   const rows: CsvRow[] = [];
   for (const [index, record] of records.entries()) {
-    const cells = record.map(cleanText);
-    if (index <= rowIndex || cells.every((cell) => cell === '')) continue;
-    if (rows.length === MAX_CSV_ROW_COUNT)
+    if (index <= rowIndex || record.every(isBlank)) continue;
+    if (rows.length === MAX_CSV_ROW_COUNT) {
       return { kind: 'tooManyRows', maxRowCount: MAX_CSV_ROW_COUNT };
+    }
 
+    const cells = record.map(cleanText);
     const entries = CSV_COLUMN_NAMES.map((name) => [name, cells[header.indexOf(name)] ?? '']);
     rows.push({
       rowNumber: index + 1,
@@ -125,7 +128,7 @@ export function readFoodCsv(bytes: Buffer): CsvTable | CsvFileError {
   // Excel's plain "CSV" format replaces each letter outside the system code page with "?".
   if (text.includes('???') && !hasArabicLetter(text)) return { kind: 'notUtf8' };
 
-  const location = locateHeader(text);
+  const location = locateHeader(text.slice(0, HEADER_SEARCH_LENGTH));
   if (!location) return { kind: 'noHeader' };
   const headerError = findHeaderError(location);
   if (headerError) return headerError;

@@ -1,4 +1,5 @@
 import type { ContentLanguage } from '@miqdar/api-contract';
+import { getFoodCategoryIcon } from '@miqdar/design-tokens';
 import {
   findFoodCategory,
   findSourceCredit,
@@ -47,6 +48,7 @@ export function createFoodViewHelpers(language: ContentLanguage): object {
     getFoodName: (food: FoodFields) => getFoodName(food, language),
     getServingLabel: (food: FoodFields) =>
       (language === 'ar' && food.servingLabelAr) || food.servingLabel,
+    getFoodCategoryIcon,
     parseLabelWeight,
     getCarbsPer100G: (food: FoodFields) => roundToOneDecimal(calculateCarbsPer100G(food)),
     getSourceTitle: (food: Food) => getSourceTitle(food, language),

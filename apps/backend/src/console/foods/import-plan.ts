@@ -32,6 +32,7 @@ export type ImportPlan =
 type RowTarget = { entry?: FoodEntry; idError?: string };
 
 const LETTER_COUNT = 26;
+const MAX_SHOWN_VALUE_LENGTH = 200;
 
 function getColumnLetter(columnIndex: number): string {
   if (columnIndex < 0) return '';
@@ -78,7 +79,7 @@ function listCellErrors(row: CsvRow, table: CsvTable, errors: FormErrors): CellE
       rowNumber: row.rowNumber,
       columnLetter,
       columnName,
-      value: row.values[columnName],
+      value: row.values[columnName].slice(0, MAX_SHOWN_VALUE_LENGTH),
       message,
     };
   });

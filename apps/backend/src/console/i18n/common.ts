@@ -43,6 +43,8 @@ const en = {
     deleted: 'Deleted.',
     imported: 'All changes are published. Phones receive them the next time they sync.',
     replySaved: 'The reply is saved. The sender sees it in My messages.',
+    replyCorrected:
+      'The correction is saved. A phone that already has the earlier reply keeps that one.',
     messageDeleted: 'The message is erased.',
     registrationDeleted: 'The registration is erased.',
   },
@@ -122,6 +124,7 @@ const ar: typeof en = {
     deleted: 'تم الحذف.',
     imported: 'نُشرت التغييرات كلها، وتصل إلى الهواتف عند مزامنتها التالية.',
     replySaved: 'حُفظ الرد، ويظهر للمرسل في «رسائلي».',
+    replyCorrected: 'حُفظ التصحيح. إن كان الهاتف قد استلم الرد السابق فسيبقى عليه ذلك الرد.',
     messageDeleted: 'مُحيت الرسالة.',
     registrationDeleted: 'مُحي التسجيل.',
   },

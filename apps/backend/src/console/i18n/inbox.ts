@@ -10,7 +10,10 @@ const en = {
   receivedAt: 'Received',
   repliedAt: 'Answered',
   reply: 'Reply',
-  currentReply: 'The reply that the sender sees now',
+  replyHint: 'Read it over before sending: a phone keeps the first reply that it receives.',
+  correctionHint:
+    'A correction reaches the sender only if their phone has not yet received the earlier reply.',
+  currentReply: 'The reply that was sent',
   prescribingReminder:
     'Answers prescribe no medicines and no doses, because that needs an examination. Refer the sender to their doctor, or to emergency care if it sounds urgent.',
   sendReply: 'Send reply',
@@ -37,7 +40,9 @@ const ar: typeof en = {
   receivedAt: 'وقت الوصول',
   repliedAt: 'وقت الرد',
   reply: 'الرد',
-  currentReply: 'الرد الذي يراه المرسل الآن',
+  replyHint: 'يُرجى مراجعة الرد قبل إرساله، فالهاتف يحتفظ بأول رد يصله.',
+  correctionHint: 'لا يصل التصحيح إلى المرسل إلا إذا لم يكن هاتفه قد استلم الرد السابق.',
+  currentReply: 'الرد الذي أُرسل',
   prescribingReminder:
     'لا نصف في ردودنا أدوية ولا جرعات، لأن ذلك يحتاج إلى فحص الحالة. يُحال السائل إلى طبيبه، أو إلى الطوارئ إن بدت الحالة عاجلة.',
   sendReply: 'إرسال الرد',

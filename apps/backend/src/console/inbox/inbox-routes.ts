@@ -63,7 +63,11 @@ export function registerInboxRoutes(server: FastifyInstance, { database }: Conso
       const errors = { form: request.strings.inbox.replyConflict };
       return renderMessage(reply.code(409), id, { values, errors });
     }
-    return redirectWithNotice(reply, `/inbox/${id}`, 'replySaved');
+    return redirectWithNotice(
+      reply,
+      `/inbox/${id}`,
+      message.reply === null ? 'replySaved' : 'replyCorrected',
+    );
   });
 
   server.post('/inbox/:id/delete', async (request, reply) => {

@@ -44,26 +44,60 @@
   line-height: 1.4;
 }
 
-.article-body :is(p, ul, ol, blockquote) {
-  margin: 0 0 14px;
-}
-
-.article-body :is(h2, h3, h4) {
-  margin: 22px 0 8px;
-  font-size: var(--font-size-subheading);
-  line-height: 1.5;
+.article-body,
+.article-body :is(ul, ol, blockquote) {
+  display: grid;
+  margin: 0;
+  gap: 14px;
 }
 
 .article-body h2 {
+  margin-top: var(--spacing-card);
   font-size: var(--font-size-heading);
+  line-height: 1.5;
+}
+
+.article-body h3 {
+  margin: 8px 0 0;
+  color: var(--color-primary);
+  font-size: inherit;
+}
+
+.article-body :is(h3, strong, em) {
+  font-style: normal;
+  font-weight: 600;
 }
 
 .article-body :is(ul, ol) {
   padding-inline-start: 24px;
+  gap: 10px;
+}
+
+.article-body ::marker {
+  color: var(--color-primary);
+  font-weight: 600;
+}
+
+.article-body hr {
+  width: 100%;
+  border: 0;
+  border-top: 1px solid var(--color-border);
 }
 
 .article-body blockquote {
-  padding: var(--spacing-gap) var(--spacing-card) 1px;
-  border-radius: var(--radius-input);
+  position: relative;
+  padding: var(--spacing-card);
+  padding-inline-start: 32px;
+  border-radius: var(--radius-card);
   background: var(--color-primary-container);
+}
+
+.article-body blockquote::before {
+  position: absolute;
+  width: 4px;
+  border-radius: var(--radius-pill);
+  background: var(--color-primary);
+  content: '';
+  inset-block: var(--spacing-card);
+  inset-inline-start: var(--spacing-card);
 }
