@@ -17,16 +17,23 @@ const STATEMENTS = [
   { name: 'emergency', icon: 'phone', tone: 'low' },
 ] as const;
 
-type DisclaimerStepProps = { onBack: () => void; onAccept: () => Promise<void> };
+type DisclaimerStepProps = {
+  onBack: () => void;
+  onAccept: () => Promise<void>;
+  onRestore: () => Promise<void>;
+};
 
-export function DisclaimerStep({ onBack, onAccept }: DisclaimerStepProps): ReactNode {
+export function DisclaimerStep({ onBack, onAccept, onRestore }: DisclaimerStepProps): ReactNode {
   const { t } = useTranslation();
   const [isAccepted, setIsAccepted] = useState(false);
   const acceptAction = useAsyncAction(onAccept);
+  const restoreAction = useAsyncAction(onRestore);
 
   const footer = (
     <>
-      {acceptAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
+      {(acceptAction.hasFailed || restoreAction.hasFailed) && (
+        <ErrorBanner message={t('common.saveFailed')} />
+      )}
       <Checkbox
         label={t('onboarding.disclaimer.accept')}
         isChecked={isAccepted}
@@ -37,6 +44,14 @@ export function DisclaimerStep({ onBack, onAccept }: DisclaimerStepProps): React
         isDisabled={!isAccepted}
         isPending={acceptAction.isPending}
         onPress={acceptAction.run}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        icon="download"
+        label={t('backup.restore.action')}
+        isDisabled={!isAccepted || acceptAction.isPending}
+        onPress={restoreAction.run}
       />
     </>
   );

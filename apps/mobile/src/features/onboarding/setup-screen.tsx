@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { RestoreScreen } from '../../components/backup/restore-screen';
+import { useRestoreFlow } from '../../components/backup/use-restore-flow';
 import { useAppDispatch, useAppSelector } from '../../data/hooks';
 import { selectPreferences } from '../../data/preferences/slice';
 import { changeLanguage } from '../../data/preferences/thunks';
 import { completeSetup } from '../../data/session/thunks';
 import { selectExchangeGrams, selectGlucoseUnit } from '../../data/settings/slice';
+import { changeSettings } from '../../data/settings/thunks';
 import type { Language } from '../../i18n';
 import { DisclaimerStep } from './disclaimer-step';
 import { UnitsStep, type UnitChoices } from './units-step';
@@ -19,6 +22,7 @@ export function SetupScreen(): ReactNode {
   // Choosing a language can reload the app, after which setup resumes at the next step.
   const [step, setStep] = useState<Step>(isLanguageChosen ? 'units' : 'welcome');
   const [choices, setChoices] = useState<UnitChoices>({ unitPref, exchangeGrams });
+  const restoreFlow = useRestoreFlow();
 
   async function chooseLanguage(language: Language): Promise<void> {
     await dispatch(changeLanguage(language));
@@ -28,6 +32,21 @@ export function SetupScreen(): ReactNode {
   function chooseUnits(newChoices: UnitChoices): void {
     setChoices(newChoices);
     setStep('disclaimer');
+  }
+
+  async function startRestore(): Promise<void> {
+    // The preview compares the backup's units with the stored ones.
+    await dispatch(changeSettings(choices));
+    restoreFlow.pickFile();
+  }
+
+  if (restoreFlow.step !== null) {
+    return (
+      <RestoreScreen
+        flow={restoreFlow}
+        onFinish={() => dispatch(completeSetup({ unitPref, exchangeGrams }))}
+      />
+    );
   }
 
   switch (step) {
@@ -46,6 +65,7 @@ export function SetupScreen(): ReactNode {
         <DisclaimerStep
           onBack={() => setStep('units')}
           onAccept={() => dispatch(completeSetup(choices))}
+          onRestore={startRestore}
         />
       );
   }

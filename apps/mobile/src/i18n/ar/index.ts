@@ -21,3 +21,6 @@ export { safety } from './safety';
 export { foods } from './foods';
 export { guide } from './guide';
 export { backup } from './backup';
+export { careSheet } from './care-sheet';
+export { documents } from './documents';
+export { report } from './report';
