@@ -1,18 +1,25 @@
 import type { Tone } from '@miqdar/design-tokens';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListGroup } from './list';
+import { Card } from './card';
 import { Text } from './text';
 import { useTheme } from './theme';
 
 export type Step = { title: string; description: string; content?: ReactNode };
 
-export function StepList({ steps, tone = 'primary' }: { steps: Step[]; tone?: Tone }): ReactNode {
+type StepListProps = { steps: Step[]; tone?: Tone; header?: ReactNode };
+
+export function StepList({ steps, tone = 'primary', header }: StepListProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ListGroup>
+    <Card hasPadding={false}>
+      {header}
       {steps.map(({ title, description, content }, index) => (
-        <View key={title} className="gap-gap px-card py-3.5">
+        <View
+          key={title}
+          className={clsx('mx-card gap-gap border-border py-3.5', index > 0 && 'border-t')}
+        >
           <View accessible className="flex-row items-start gap-gap">
             <View
               className="min-h-8 min-w-8 items-center justify-center rounded-pill"
@@ -26,12 +33,12 @@ export function StepList({ steps, tone = 'primary' }: { steps: Step[]; tone?: To
               <Text size="subheading" weight="bold">
                 {title}
               </Text>
-              <Text color="textSecondary">{description}</Text>
+              <Text>{description}</Text>
             </View>
           </View>
           {content}
         </View>
       ))}
-    </ListGroup>
+    </Card>
   );
 }

@@ -83,7 +83,7 @@ export function MessagesScreen(): ReactNode {
           icon="trash"
           title={t('contact.messages.deleteTitle')}
           message={t('contact.messages.deleteDescription')}
-          confirmLabel={t('common.delete')}
+          confirmLabel={t('contact.messages.deleteConfirm')}
           onConfirm={async () => {
             await dispatch(removeItem(messageToDelete));
             setMessageToDelete(null);

@@ -34,16 +34,19 @@ export function HowToScreen(): ReactNode {
   return (
     <Screen title={t(`guide.${page.topic}.title`)} onBack={navigateBack}>
       <ScreenBody>
-        <PhoneFrame title={screenTitle}>
-          <page.Preview />
-        </PhoneFrame>
         <StepList
+          header={
+            <PhoneFrame title={screenTitle}>
+              <page.Preview />
+            </PhoneFrame>
+          }
           steps={page.stepKeys.map((key) => ({
             title: t(`${key}.title`, values),
             description: t(`${key}.description`, values),
           }))}
         />
         <Button
+          variant="secondary"
           label={t('guide.open', { name: screenTitle })}
           onPress={() => router.navigate(page.screen.path)}
         />

@@ -1,18 +1,12 @@
-import {
-  COUNTRY_CODES,
-  COUNTRY_NAMES,
-  INBOX_LIMITS,
-  RELATIONS,
-  type CountryCode,
-  type RegistrationFields,
-} from '@miqdar/api-contract';
-import { useMemo, type ReactNode } from 'react';
+import { INBOX_LIMITS, RELATIONS, type RegistrationFields } from '@miqdar/api-contract';
+import { type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { PrivacyNote, SenderNameField, SendFooter } from '../../components/inbox-form';
 import { OfflineBanner } from '../../components/offline-banner';
 import { useAppDispatch } from '../../data/hooks';
 import { enqueueRegistration } from '../../data/outbox/thunks';
-import { useTranslation, type Language } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/services-context';
 import {
   Banner,
@@ -23,23 +17,21 @@ import {
   NumberField,
   ScreenBody,
   SegmentedControl,
-  Select,
   useAsyncAction,
   useDiscardGuard,
   useFormField,
-  type Option,
 } from '../../ui';
+import { CountryField } from './country-field';
 import { useRegistrationForm } from './use-registration-form';
 
 export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): ReactNode {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const { getNowMs, playHaptic } = useServices();
   const dispatch = useAppDispatch();
   const yearLimits = {
     min: INBOX_LIMITS.minChildBirthYear,
     max: new Date(getNowMs()).getFullYear(),
   };
-  const countryOptions = useMemo(() => createCountryOptions(language), [language]);
 
   const { control, handleSubmit, formState } = useRegistrationForm(yearLimits.max);
   const nameField = useFormField(control, 'name');
@@ -79,18 +71,11 @@ export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): 
       />
       <Card className="gap-gap">
         <SenderNameField {...nameField} />
-        <Field
-          label={t('registration.country')}
+        <CountryField
+          value={countryField.value}
           error={errors.country && t('registration.errors.country')}
-        >
-          <Select
-            accessibilityLabel={t('registration.country')}
-            placeholder={t('registration.countryPlaceholder')}
-            options={countryOptions}
-            value={countryField.value}
-            onChange={countryField.onChange}
-          />
-        </Field>
+          onChange={countryField.onChange}
+        />
         <NumberField
           label={t('registration.phone')}
           hint={t(
@@ -103,25 +88,28 @@ export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): 
           {...phoneField}
           error={phoneField.error && t('registration.errors.phone')}
         />
-        <Field label={t('registration.relation')}>
-          <SegmentedControl
-            accessibilityLabel={t('registration.relation')}
-            options={RELATIONS.map((value) => ({
-              value,
-              label: t(`registration.relations.${value}`),
-            }))}
-            value={relationField.value}
-            onChange={relationField.onChange}
-          />
-        </Field>
-        {relationField.value === 'parent' && (
-          <NumberField
-            label={t('registration.childBirthYear')}
-            inputMode="numeric"
-            {...birthYearField}
-            error={birthYearField.error && t('registration.errors.childBirthYear', yearLimits)}
-          />
-        )}
+        <View className="flex-row flex-wrap gap-gap">
+          <Field label={t('registration.relation')} className="grow basis-[170px]">
+            <SegmentedControl
+              accessibilityLabel={t('registration.relation')}
+              options={RELATIONS.map((value) => ({
+                value,
+                label: t(`registration.relations.${value}`),
+              }))}
+              value={relationField.value}
+              onChange={relationField.onChange}
+            />
+          </Field>
+          {relationField.value === 'parent' && (
+            <NumberField
+              label={t('registration.childBirthYear')}
+              inputMode="numeric"
+              className="grow basis-[125px]"
+              {...birthYearField}
+              error={birthYearField.error && t('registration.errors.childBirthYear', yearLimits)}
+            />
+          )}
+        </View>
       </Card>
       <Card>
         <Checkbox
@@ -134,17 +122,4 @@ export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): 
       {discardDialog}
     </ScreenBody>
   );
-}
-
-/** Returns the countries in the alphabetical order of `language`, with "other" last. */
-function createCountryOptions(language: Language): Option<CountryCode>[] {
-  const collator = new Intl.Collator(language);
-  const createOption = (value: CountryCode): Option<CountryCode> => ({
-    value,
-    label: COUNTRY_NAMES[value][language],
-  });
-  const namedOptions = COUNTRY_CODES.filter((code) => code !== 'other')
-    .map(createOption)
-    .sort((first, second) => collator.compare(first.label, second.label));
-  return [...namedOptions, createOption('other')];
 }

@@ -52,7 +52,6 @@ export const SAFETY_PAGES: Record<SafetyTopic, SafetyPage> = {
       { key: 'safety.noImprovement' },
     ],
     noteKeys: [
-      'safety.ketones.notes.meterHigh',
       'safety.ketones.notes.washHands',
       'safety.ketones.notes.spoiledInsulin',
       'safety.ketones.notes.exercise',

@@ -2,7 +2,7 @@ import type { ArabicCatalog } from '../catalog';
 import type { contact as english } from '../en/contact';
 
 export const contact: ArabicCatalog<typeof english> = {
-  noMedicines: 'لا نصف أدوية، لأن ذلك يحتاج إلى فحص الحالة.',
+  noMedicines: 'لا نَصِف أدوية، لأن ذلك يحتاج إلى فحص الحالة.',
   notForEmergencies: 'الرسائل ليست للطوارئ. عندها يلزم الاتصال بالإسعاف أو الطبيب.',
   childAge: 'عمر الطفل (اختياري)',
   years: 'بالسنوات',
@@ -27,6 +27,7 @@ export const contact: ArabicCatalog<typeof english> = {
     awaitingReply: 'وصل سؤالك إلى الفريق، وسيظهر الرد هنا.',
     replyAuthor: 'فريق مقدار',
     deleteTitle: 'حذف هذه الرسالة؟',
+    deleteConfirm: 'حذف الرسالة',
     deleteDescription: 'تُحذف من الهاتف ولا يُعاد إرسالها.',
   },
 };

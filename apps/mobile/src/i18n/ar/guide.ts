@@ -4,7 +4,7 @@ import type { guide as english } from '../en/guide';
 export const guide: ArabicCatalog<typeof english> = {
   quotedLabel: '«%{label}»',
   example: 'مثال',
-  open: 'فتح %{name}',
+  open: 'فتح «%{name}»',
   next: 'التالي في الدليل',
   groups: {
     safety: 'حين يلزم التصرف بسرعة',
@@ -35,7 +35,7 @@ export const guide: ArabicCatalog<typeof english> = {
     carbRatio: {
       title: 'معامل الكربوهيدرات (CR) للطعام',
       description:
-        'عدد غرامات الكربوهيدرات التي تغطيها وحدة إنسولين واحدة. في المثال تغطي الوحدة %{carbRatio} غ.',
+        'عدد غرامات الكربوهيدرات التي تغطيها وحدة إنسولين واحدة. في المثال تغطي الوحدة %{carbRatio}\u00a0غ.',
     },
     isf: {
       title: 'معامل التصحيح (ISF) للارتفاع',
@@ -52,7 +52,7 @@ export const guide: ArabicCatalog<typeof english> = {
     carbs: {
       title: 'إنسولين للطعام',
       description:
-        'في الوجبة %{carbsG} غ كربوهيدرات، والوحدة تغطي %{carbRatio} غ، فتحتاج إلى %{mealDose}.',
+        'في الوجبة %{carbsG}\u00a0غ كربوهيدرات، والوحدة تغطي %{carbRatio}\u00a0غ، فتحتاج إلى %{mealDose}.',
     },
     correction: {
       title: 'إنسولين للارتفاع',
@@ -88,20 +88,20 @@ export const guide: ArabicCatalog<typeof english> = {
     },
   },
   low: {
-    title: 'سكر سريع للهبوط',
+    title: 'حساب علاج الهبوط',
     summary: 'الكمية اللازمة وموعد إعادة القياس',
     enter: {
       title: 'كتابة القراءة في %{lowTab}',
       description: 'يفتحه الشريط الأحمر في الرئيسية. وإذا عرض الجهاز LO فيكفي الضغط على زر LO.',
     },
     give: {
-      title: 'إعطاء الكمية المعروضة',
+      title: 'إعطاء الكمية المحسوبة لكم',
       description:
         'تظهر بالغرامات وبما يعادلها من عصير أو سكر. الصغار يحتاجون إلى أقل غالبًا، لذا يُرجى حفظ %{doctorAmountField} في %{profile}.',
     },
     recheck: {
       title: 'الحفظ وإعادة القياس',
-      description: 'يعدّ مقدار 15 دقيقة ثم يطلب قراءة جديدة. هذا العدّاد نفسه لا يرنّ.',
+      description: 'يعدّ التطبيق 15 دقيقة ثم يطلب قراءة جديدة. هذا العدّاد نفسه لا يرنّ.',
     },
   },
   foods: {
@@ -115,7 +115,7 @@ export const guide: ArabicCatalog<typeof english> = {
     points: {
       title: 'بالغرامات أو بنقاط البدائل',
       description:
-        'النقطة كمية ثابتة من الكربوهيدرات. هي عندكم %{exchangeGrams} غ، فكل %{twoPointsG} غ نقطتان. تُضبط من %{settings} كما تعتمدها عيادتكم.',
+        'النقطة كمية ثابتة من الكربوهيدرات. هي عندكم %{exchangeGrams}\u00a0غ، فكل %{twoPointsG}\u00a0غ نقطتان. تُضبط من %{settings} كما تعتمدها عيادتكم.',
     },
     send: {
       title: 'نقل الكربوهيدرات إلى الحاسبة',
@@ -171,7 +171,7 @@ export const guide: ArabicCatalog<typeof english> = {
     },
     share: {
       title: 'وجهة الملف باختياركم',
-      description: 'في الملف بيانات صحية، ولا يرسله مقدار إلى أي جهة من تلقاء نفسه.',
+      description: 'في الملف بيانات صحية، ولا يرسله التطبيق إلى أي جهة من تلقاء نفسه.',
     },
   },
   backup: {
@@ -185,7 +185,7 @@ export const guide: ArabicCatalog<typeof english> = {
     keep: {
       title: 'حفظه خارج هذا الهاتف',
       description:
-        'ليس لدى مقدار نسخة أخرى من بياناتكم. يستطيع قراءة الملف كل من يصل إليه، فيُرجى حفظه في مكان خاص.',
+        'ليست لدينا نسخة أخرى من بياناتكم. يستطيع قراءة الملف كل من يصل إليه، فيُرجى حفظه في مكان خاص.',
     },
     restore: {
       title: 'الاستعادة على الهاتف الجديد',
@@ -233,11 +233,11 @@ export const guide: ArabicCatalog<typeof english> = {
     },
     send: {
       title: 'لا اتصال؟ يمكن الإرسال أيضًا',
-      description: 'تبقى الرسالة %{pending} وتُرسل عند فتح مقدار مع وجود اتصال.',
+      description: 'تبقى الرسالة %{pending} وتُرسل عند فتح التطبيق مع وجود اتصال.',
     },
     reply: {
       title: 'العودة لقراءة الرد',
-      description: 'يظهر الرد في %{messages}، ولا يرسل مقدار إشعارًا به.',
+      description: 'يظهر الرد في %{messages}، ولا يرسل التطبيق إشعارًا به.',
     },
   },
   meter: {
@@ -245,7 +245,7 @@ export const guide: ArabicCatalog<typeof english> = {
     summary: 'طلب جهاز قياس السكر عبر الإنترنت',
     shop: {
       title: 'الضغط على %{openShop}',
-      description: 'إن توفر رابط فإنه يُفتح في المتصفح. لا يُباع شيء داخل مقدار.',
+      description: 'إن توفر رابط فإنه يُفتح في المتصفح. لا يُباع شيء داخل التطبيق.',
     },
     unit: {
       title: 'التأكد من وحدة الجهاز الجديد',

@@ -24,6 +24,7 @@ export const contact = {
     awaitingReply: 'The team has your question. Come back here for the reply.',
     replyAuthor: 'The Miqdar team',
     deleteTitle: 'Delete this message?',
+    deleteConfirm: 'Delete message',
     deleteDescription: 'It is removed from this phone and not sent again.',
   },
 };

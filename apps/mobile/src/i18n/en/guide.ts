@@ -32,7 +32,7 @@ export const guide = {
     carbRatio: {
       title: 'CR is for food',
       description:
-        'The carb ratio is how many grams of carbs 1 unit of insulin covers. In the example, 1 unit covers %{carbRatio} g.',
+        'The carb ratio is how many grams of carbs 1 unit of insulin covers. In the example, 1 unit covers %{carbRatio}\u00a0g.',
     },
     isf: {
       title: 'ISF is for highs',
@@ -51,7 +51,7 @@ export const guide = {
     carbs: {
       title: 'Insulin for the food',
       description:
-        'The meal has %{carbsG} g of carbs and 1 unit covers %{carbRatio} g, so it needs %{mealDose}.',
+        'The meal has %{carbsG}\u00a0g of carbs and 1 unit covers %{carbRatio}\u00a0g, so it needs %{mealDose}.',
     },
     correction: {
       title: 'Insulin for the high',
@@ -87,14 +87,14 @@ export const guide = {
     },
   },
   low: {
-    title: 'Fast sugar for a low',
+    title: 'Carbs for a low',
     summary: 'How much to give, and when to recheck',
     enter: {
       title: 'Type the reading in %{lowTab}',
       description: 'The red bar on Home opens it. If the meter shows LO, tap LO.',
     },
     give: {
-      title: 'Give the amount shown',
+      title: 'Give the amount it works out for you',
       description:
         'It comes in grams, and as juice or sugar. Small children often need less: save the %{doctorAmountField} in %{profile}.',
     },
@@ -115,7 +115,7 @@ export const guide = {
     points: {
       title: 'Read grams or exchange points',
       description:
-        'A point is a fixed amount of carbs. Yours is %{exchangeGrams} g, so %{twoPointsG} g is 2 points. Match it to your clinic in %{settings}.',
+        'A point is a fixed amount of carbs. Yours is %{exchangeGrams}\u00a0g, so %{twoPointsG}\u00a0g is 2 points. Match it to your clinic in %{settings}.',
     },
     send: {
       title: 'Send the carbs to the calculator',

@@ -13,7 +13,7 @@ export const safety = {
     cannotSwallow: 'Unconscious or cannot swallow?',
     steps: {
       give: {
-        title: 'Give juice or sugar in water',
+        title: 'Give juice, or sugar in water',
         description: 'A regular soft drink works too. Not diet drinks, chocolate or whole milk.',
       },
       retest: {
@@ -91,17 +91,15 @@ export const safety = {
     summary: 'What each ketone result means',
     condition: 'Above %{highGlucose}, HI, or unwell',
     action: 'Test ketones now',
-    actionDetail: 'A blood test is best. Urine results trail by hours.',
+    actionDetail: 'If the meter shows HI, also test glucose again and call the doctor now.',
     steps: {
       plan: {
         title: 'With ketones, use the sick-day plan',
         description:
-          'Give extra insulin as your doctor prescribed. The everyday correction in this app is not a sick-day plan.',
+          'Give extra insulin only as your doctor prescribed, and treat a low first. The everyday correction in this app is not a sick-day plan.',
       },
     },
     notes: {
-      meterHigh:
-        'If the meter shows HI, test again. A second HI needs medical advice without delay.',
       washHands:
         'If a result surprises you and the child feels well, wash and dry the hands and test again.',
       spoiledInsulin: 'Unexplained high readings can mean spoiled insulin.',
@@ -142,8 +140,8 @@ export const safety = {
       "ISPAD 2022 guideline on sick days; Royal Children's and University College London hospitals; NHS",
   },
   dangerSigns: {
-    title: 'Look for danger signs',
-    description: 'Go to emergency care now for any one of these.',
+    title: 'Any of these? Go to emergency care now',
+    description: 'One sign is enough, whatever the readings.',
     breathing: 'Deep or fast breathing',
     drowsiness: 'Drowsy or confused',
     vomiting: 'Vomiting for over 2 hours',
@@ -160,7 +158,8 @@ export const safety = {
     title: 'Find the ketone result',
     description: 'Blood ketones are in mmol/L. This is not the glucose reading.',
     urine: 'Urine strip: %{result}',
-    overlap: 'If a urine result fits two rows, follow the more urgent one.',
+    overlap:
+      'A blood test is best, because urine trails by hours. If a urine result fits two rows, follow the more urgent one. No strips? Call your diabetes team.',
     normal: {
       range: 'Under 0.6',
       urine: 'negative',

@@ -171,7 +171,7 @@ function FormulaRow({ label, formula }: { label: string; formula: string }): Rea
       <Text size="caption" color="onBrand">
         {label}
       </Text>
-      <Text isMono size="caption" color="onBrand">
+      <Text isMono size="label" color="onBrand">
         {isolateLtr(formula)}
       </Text>
     </View>

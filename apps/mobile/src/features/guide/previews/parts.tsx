@@ -12,7 +12,7 @@ import { Badge, BrandGradient, Icon, IconTile, Text } from '../../../ui';
 export function PhoneFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="items-center overflow-hidden rounded-hero bg-brand px-card pt-card">
+    <View className="items-center overflow-hidden rounded-t-card border-b-4 border-brand bg-brand px-card pt-card">
       <BrandGradient />
       <View className="w-full max-w-[284px] rounded-t-sheet bg-scrim px-1.5 pt-1.5">
         <View accessible className="gap-1.5 rounded-t-hero bg-background px-2.5 pb-3 pt-1.5">
