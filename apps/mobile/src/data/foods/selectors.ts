@@ -10,10 +10,16 @@ function findFoods(foodsById: FoodsById, foodIds: string[]): LibraryFood[] {
   return foodIds.flatMap((foodId) => foodsById.get(foodId) ?? []);
 }
 
-/** The user's foods, then the catalog. */
+/** The user's foods, then the catalog. A user food wins when both have the same id. */
 export const selectFoods = createSelector(
   [selectUserFoods, selectCatalogFoods],
-  (userFoods, catalogFoods): LibraryFood[] => [...userFoods.map(convertUserFood), ...catalogFoods],
+  (userFoods, catalogFoods): LibraryFood[] => {
+    const userFoodIds = new Set(userFoods.map((food) => food.id));
+    return [
+      ...userFoods.map(convertUserFood),
+      ...catalogFoods.filter((food) => !userFoodIds.has(food.id)),
+    ];
+  },
 );
 
 export const selectFoodsById = createSelector(

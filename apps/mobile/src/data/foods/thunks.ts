@@ -25,10 +25,8 @@ import {
   type FoodLibrary,
 } from './slice';
 
-/** Without `id`, a new record is created. */
-type RecordFields<Row> = Omit<Row, 'id' | 'updatedAt'> & { id?: string };
-
-export type UserFoodFields = RecordFields<UserFood>;
+/** Without `id`, a new food is created. */
+export type UserFoodFields = Omit<UserFood, 'id' | 'updatedAt'> & { id?: string };
 
 export function loadFoodLibrary(): AppThunk {
   return async (dispatch, _getState, { database, logError }) => {
@@ -74,9 +72,12 @@ export function removeUserFood(foodId: string): AppThunk {
   });
 }
 
-export function saveMeal({ id, ...fields }: RecordFields<SavedMeal>): AppThunk {
+/** Replaces the saved meal that has the same `name`, if there is one. */
+export function saveMeal({ name, items }: Pick<SavedMeal, 'name' | 'items'>): AppThunk {
   return writeLibrary(async (transaction, { createId, getNowMs }) => {
-    await upsertSavedMeal(transaction, { ...fields, id: id ?? createId(), updatedAt: getNowMs() });
+    const replacedMeal = (await findSavedMeals(transaction)).find((meal) => meal.name === name);
+    const id = replacedMeal?.id ?? createId();
+    await upsertSavedMeal(transaction, { id, name, items, updatedAt: getNowMs() });
     return { savedMeals: await findSavedMeals(transaction) };
   });
 }

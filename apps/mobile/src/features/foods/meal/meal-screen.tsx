@@ -19,14 +19,13 @@ import {
   navigateBack,
   Screen,
   ScreenBody,
-  SectionTitle,
-  Sheet,
 } from '../../../ui';
 import { ButtonRow } from '../button-row';
 import { CarbsHero } from '../carbs-hero';
+import { CarbsListTitle } from '../carbs-list-title';
 import { LibraryGate } from '../library-gate';
 import { ItemList } from './item-list';
-import { SaveMealForm } from './save-meal-form';
+import { SaveMealSheet } from './save-meal-sheet';
 
 function openFoodSearch(): void {
   router.dismissTo('/foods');
@@ -118,7 +117,7 @@ function MealContent(): ReactNode {
       {isAboveLimit && (
         <ErrorBanner message={t('foods.aboveDoseLimit', { max: LIMITS.carbs.max })} />
       )}
-      <SectionTitle>{name === '' ? t('foods.meal.editHint') : name}</SectionTitle>
+      <CarbsListTitle>{name === '' ? t('foods.meal.editHint') : name}</CarbsListTitle>
       <ItemList
         items={items}
         onChange={(nextItems) => dispatch(changeMeal({ items: nextItems }))}
@@ -140,11 +139,7 @@ function MealContent(): ReactNode {
           onPress={() => setIsSaving(true)}
         />
       </ButtonRow>
-      {isSaving && (
-        <Sheet title={t('foods.savedMeals.save')} onClose={() => setIsSaving(false)}>
-          <SaveMealForm onSaved={() => setIsSaving(false)} />
-        </Sheet>
-      )}
+      {isSaving && <SaveMealSheet onClose={() => setIsSaving(false)} />}
     </ScreenBody>
   );
 }

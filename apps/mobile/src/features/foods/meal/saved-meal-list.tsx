@@ -1,19 +1,16 @@
 import { calculateMealCarbs } from '@miqdar/food-catalog';
-import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { calculateVerifiedCarbs } from '../../../data/foods/item-status';
 import { selectFoodsById } from '../../../data/foods/selectors';
 import { useAppSelector } from '../../../data/hooks';
 import type { SavedMeal } from '../../../database/schema';
 import { useTranslation } from '../../../i18n';
-import { ListGroup, SectionTitle } from '../../../ui';
+import { ListGroup } from '../../../ui';
+import { CarbsListTitle } from '../carbs-list-title';
 import { CarbsRow } from '../carbs-row';
 import { SavedMealSheet } from './saved-meal-sheet';
 
-type SavedMealListProps = { meals: SavedMeal[]; className?: string };
-
-export function SavedMealList({ meals, className }: SavedMealListProps): ReactNode {
+export function SavedMealList({ meals }: { meals: SavedMeal[] }): ReactNode {
   const { t } = useTranslation();
   const foodsById = useAppSelector(selectFoodsById);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -21,8 +18,8 @@ export function SavedMealList({ meals, className }: SavedMealListProps): ReactNo
   if (meals.length === 0) return null;
 
   return (
-    <View className={clsx('gap-gap', className)}>
-      <SectionTitle>{t('foods.savedMeals.title')}</SectionTitle>
+    <>
+      <CarbsListTitle>{t('foods.savedMeals.title')}</CarbsListTitle>
       <ListGroup>
         {meals.map(({ id, name, items }) => (
           <CarbsRow
@@ -41,6 +38,6 @@ export function SavedMealList({ meals, className }: SavedMealListProps): ReactNo
         ))}
       </ListGroup>
       {selectedMeal && <SavedMealSheet meal={selectedMeal} onClose={() => setSelectedId(null)} />}
-    </View>
+    </>
   );
 }

@@ -10,6 +10,7 @@ import type { FoodItem } from '../../../database/schema';
 import { useTranslation } from '../../../i18n';
 import { Button, ConfirmDialog, FieldError, useToast } from '../../../ui';
 import { ButtonRow } from '../button-row';
+import { useRunOnce } from '../use-run-once';
 
 type FoodActionsProps = { item: FoodItem | null; onDone: () => void };
 
@@ -18,6 +19,7 @@ export function FoodActions({ item, onDone }: FoodActionsProps): ReactNode {
   const { t, language } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const runOnce = useRunOnce();
   const mealItems = useAppSelector(selectMealItems);
   const [isConfirming, setIsConfirming] = useState(false);
   const hasMeal = mealItems.length > 0;
@@ -26,6 +28,7 @@ export function FoodActions({ item, onDone }: FoodActionsProps): ReactNode {
 
   function sendItem(): void {
     if (item === null) return;
+    setIsConfirming(false);
     dispatch(changeMeal({ items: [item], name: '' }));
     dispatch(sendMealToCalculator(language));
     void dispatch(addRecentFood(item.food.id));
@@ -52,14 +55,14 @@ export function FoodActions({ item, onDone }: FoodActionsProps): ReactNode {
           variant={hasMeal ? 'secondary' : 'primary'}
           label={t(hasMeal ? 'foods.detail.useAlone' : 'foods.useInMealDose')}
           isDisabled={isDisabled}
-          onPress={mealItems.length > 1 ? () => setIsConfirming(true) : sendItem}
+          onPress={() => (mealItems.length > 1 ? setIsConfirming(true) : runOnce(sendItem))}
         />
         <Button
           className="grow"
           variant={hasMeal ? 'primary' : 'secondary'}
           label={t('foods.addToMeal')}
           isDisabled={isDisabled}
-          onPress={addItem}
+          onPress={() => runOnce(addItem)}
         />
       </ButtonRow>
       {isConfirming && (

@@ -1,8 +1,11 @@
 import { spacing } from '@miqdar/design-tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { LibraryFood } from '../../../data/foods/user-food';
+import { useTranslation } from '../../../i18n';
 import { ListGroupCell, useBottomPadding } from '../../../ui';
+import { CarbsListTitle } from '../carbs-list-title';
 import { FoodRow } from './food-row';
 import type { SearchCriteria } from './use-food-search';
 
@@ -10,7 +13,7 @@ type FoodListProps = {
   foods: LibraryFood[];
   /** The list returns to its top when this changes. */
   criteria: SearchCriteria;
-  header?: ReactElement;
+  header?: ReactNode;
   emptyState?: ReactElement;
   onSelect: (foodId: string) => void;
 };
@@ -22,6 +25,7 @@ export function FoodList({
   emptyState,
   onSelect,
 }: FoodListProps): ReactNode {
+  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<LibraryFood>>(null);
   const paddingBottom = useBottomPadding();
 
@@ -39,7 +43,14 @@ export function FoodList({
           <FoodRow food={item} onSelect={onSelect} />
         </ListGroupCell>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <View className="gap-gap pb-gap">
+          {header}
+          {foods.length > 0 && (
+            <CarbsListTitle>{t('foods.foodCount', { count: foods.length })}</CarbsListTitle>
+          )}
+        </View>
+      }
       ListEmptyComponent={emptyState}
       // By default the list follows the first visible row, which would scroll the best match away.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -12,11 +12,11 @@ import { LibraryGate } from '../library-gate';
 import { MealBar } from '../meal/meal-bar';
 import { SavedMealList } from '../meal/saved-meal-list';
 import { PortionSheet } from '../portion/portion-sheet';
+import { openUserFoodForm } from '../routes';
 import { AddFoodSheet } from '../user-foods/add-food-sheet';
 import { EmptyResults } from './empty-results';
 import { FoodActions } from './food-actions';
 import { FoodList } from './food-list';
-import { openUserFoodForm } from '../routes';
 import { SearchControls } from './search-controls';
 import { Suggestions } from './suggestions';
 import { useFoodSearch } from './use-food-search';
@@ -65,7 +65,7 @@ export function FoodsScreen(): ReactNode {
           <FoodList
             foods={search.results}
             criteria={search.criteria}
-            header={<SavedMealList meals={matchingMeals} className="mb-gap" />}
+            header={<SavedMealList meals={matchingMeals} />}
             emptyState={
               matchingMeals.length > 0 ? undefined : (
                 <EmptyResults search={search} onAddFood={() => setIsAddingFood(true)} />

@@ -12,7 +12,7 @@ export function SearchControls({ search }: { search: FoodSearch }): ReactNode {
   const { criteria, updateCriteria } = search;
 
   return (
-    <View className="gap-2.5 pb-2.5 pt-0.5">
+    <View className="gap-2.5 pb-1.5 pt-0.5">
       <View className="px-screen">
         <SearchField
           label={t('foods.search.label')}

@@ -4,6 +4,7 @@ import type { LibraryFood } from '../../../data/foods/user-food';
 import { useAppSelector } from '../../../data/hooks';
 import { useTranslation } from '../../../i18n';
 import { ListGroup, SectionTitle } from '../../../ui';
+import { CarbsListTitle } from '../carbs-list-title';
 import { CategoryGrid } from './category-grid';
 import { FoodRow } from './food-row';
 
@@ -30,7 +31,7 @@ export function Suggestions({
     return (
       foods.length > 0 && (
         <>
-          <SectionTitle>{title}</SectionTitle>
+          <CarbsListTitle>{title}</CarbsListTitle>
           <ListGroup>
             {foods.map((food) => (
               <FoodRow key={food.id} food={food} onSelect={onSelectFood} />

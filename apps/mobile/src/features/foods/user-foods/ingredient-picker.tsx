@@ -14,6 +14,7 @@ import { FoodList } from '../search/food-list';
 import { SearchControls } from '../search/search-controls';
 import { Suggestions } from '../search/suggestions';
 import { useFoodSearch } from '../search/use-food-search';
+import { useRunOnce } from '../use-run-once';
 
 /** Recipes do not nest, so that none can come to contain itself. */
 function isIngredient(food: LibraryFood): boolean {
@@ -25,6 +26,7 @@ type IngredientPickerProps = { onAdd: (item: FoodItem) => void; onClose: () => v
 export function IngredientPicker({ onAdd, onClose }: IngredientPickerProps): ReactNode {
   const { t } = useTranslation();
   const search = useFoodSearch();
+  const runOnce = useRunOnce();
   const isFocused = useIsFocused();
   const foodsById = useAppSelector(selectFoodsById);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -65,7 +67,7 @@ export function IngredientPicker({ onAdd, onClose }: IngredientPickerProps): Rea
             <Button
               label={t('foods.recipe.addToRecipe')}
               isDisabled={item === null}
-              onPress={() => item && onAdd(item)}
+              onPress={() => item && runOnce(() => onAdd(item))}
             />
           )}
           onClose={() => setSelectedId(null)}

@@ -33,11 +33,17 @@ export function RecipeFields({ control, onAddIngredient }: RecipeFieldsProps): R
   return (
     <>
       <SectionTitle>{t('foods.recipe.ingredients')}</SectionTitle>
-      {field.value.length === 0 ? (
-        <Text size="label" color="textSecondary" className="-mt-2 px-1">
-          {t('foods.recipe.ingredientsHint')}
-        </Text>
-      ) : (
+      <Text size="label" color="textSecondary" className="-mt-2 px-1">
+        {t('foods.recipe.ingredientsHint')}
+      </Text>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('foods.recipe.addIngredient')}
+        onPress={onAddIngredient}
+      />
+      {error !== undefined && <FieldError message={error} />}
+      {field.value.length > 0 && (
         <ItemList
           items={field.value}
           onChange={field.onChange}
@@ -51,13 +57,6 @@ export function RecipeFields({ control, onAddIngredient }: RecipeFieldsProps): R
           }
         />
       )}
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('foods.recipe.addIngredient')}
-        onPress={onAddIngredient}
-      />
-      {error !== undefined && <FieldError message={error} />}
       <YieldFields control={control} />
     </>
   );

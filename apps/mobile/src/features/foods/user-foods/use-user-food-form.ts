@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { selectFoodsById } from '../../../data/foods/selectors';
 import { removeUserFood, saveUserFood, type UserFoodFields } from '../../../data/foods/thunks';
@@ -37,12 +37,18 @@ export function useUserFoodForm(
   const toast = useToast();
   const foodsById = useAppSelector(selectFoodsById);
   const definitionSchema = useMemo(() => createDefinitionSchema(foodsById, t), [foodsById, t]);
-  const { control, formState, getValues, setValue, handleSubmit } = useForm({
+  const { control, formState, getValues, setValue, trigger, handleSubmit } = useForm({
     defaultValues,
     resolver: zodResolver(createFormSchema(definitionSchema, t)),
   });
+  const { isDirty, isSubmitted } = formState;
   const definitionValues = useWatch({ control, name: 'definition' });
-  const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
+
+  // The form revalidates only the edited field, but carbs are checked against the weight.
+  useEffect(() => {
+    if (isSubmitted) void trigger('definition');
+  }, [definitionValues, isSubmitted, trigger]);
 
   function closeForm(): void {
     disableGuard();
@@ -62,9 +68,9 @@ export function useUserFoodForm(
     hasSaveFailed: saveAction.hasFailed,
     discardDialog,
     addIngredient: (item) =>
-      setValue('definition.ingredients', [...getValues('definition.ingredients'), item], {
+      setValue('definition.ingredients', [item, ...getValues('definition.ingredients')], {
         shouldDirty: true,
-        shouldValidate: formState.isSubmitted,
+        shouldValidate: isSubmitted,
       }),
     submitForm: handleSubmit((fields) => saveAction.run(fields)),
     deleteFood: (deletedId) => dispatch(removeUserFood(deletedId)).then(closeForm),
