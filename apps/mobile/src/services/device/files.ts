@@ -12,6 +12,8 @@ const PICKED_FILE_NAME = 'picked-file';
 // expo-print and expo-document-picker leave a file in their own directory when a call is interrupted.
 const CACHE_DIRECTORY_NAMES = [OUTPUT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
+let deletionCount = 0;
+
 function getOutputFile(fileName: string): File {
   const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
@@ -28,6 +30,7 @@ export const deviceFiles: FileService = {
   },
 
   async sharePdf({ fileName, html }) {
+    const initialDeletionCount = deletionCount;
     const { width, height, margin } = PDF_PAGE;
     const { uri } = await printToFileAsync({
       html,
@@ -38,8 +41,15 @@ export const deviceFiles: FileService = {
       // Android otherwise scales the text by the phone's font size setting.
       textZoom: 100,
     });
+    const printedFile = new File(uri);
+    // iOS writes the PDF when rendering ends, which can be after deleteAllFiles.
+    if (deletionCount !== initialDeletionCount) {
+      if (printedFile.exists) printedFile.delete();
+      return;
+    }
+
     const file = getOutputFile(fileName);
-    await new File(uri).move(file, { overwrite: true });
+    await printedFile.move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
 
@@ -59,6 +69,7 @@ export const deviceFiles: FileService = {
   },
 
   async deleteAllFiles() {
+    deletionCount += 1;
     for (const directoryName of CACHE_DIRECTORY_NAMES) {
       const directory = new Directory(Paths.cache, directoryName);
       if (directory.exists) directory.delete();

@@ -1,0 +1,1 @@
+export { CareSheetScreen as default } from '../../../src/features/documents/care-sheet/care-sheet-screen';

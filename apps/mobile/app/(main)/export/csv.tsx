@@ -1,0 +1,1 @@
+export { CsvScreen as default } from '../../../src/features/documents/log-export-screens';

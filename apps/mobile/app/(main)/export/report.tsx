@@ -1,0 +1,1 @@
+export { ReportScreen as default } from '../../../src/features/documents/log-export-screens';

@@ -1,0 +1,67 @@
+import { formatGlucose } from '@miqdar/clinical';
+import Papa from 'papaparse';
+import type { ExportedEntry } from '../../../data/documents/repository';
+import { LOG_CONTEXTS } from '../../../database/schema';
+import type { DocumentContext } from '../document-context';
+import { formatClockTime, formatIsoDate, formatUtcOffset } from '../numeric-dates';
+
+const LINE_END = '\r\n';
+
+// Where Excel's list separator is the semicolon, a cell also starts after each semicolon and line
+// break inside a quoted field. Papa Parse's escapeFormulae guards only the start of the field.
+const FORMULA_START_PATTERN = /(^|[;\t\r\n])(?=[ "]*[=+\-@＝＋－＠])/g;
+
+/** Starts with the byte order mark, without which Excel does not read the file as UTF-8. */
+export function formatCsvHeader({ t, unit }: DocumentContext): string {
+  const columnNames = [
+    t('profile.name.label'),
+    t('log.entry.date'),
+    t('log.columns.time'),
+    t('documents.csv.timeZone'),
+    `${t('log.columns.glucose')} (${t(`glucose.units.${unit}`)})`,
+    t('documents.csv.meterLimit'),
+    `${t('report.carbsG')} (${t('quantity.gramsSymbol')})`,
+    `${t('report.rapidUnits')} (${t('quantity.unitsSymbol')})`,
+    `${t('report.basalUnits')} (${t('quantity.unitsSymbol')})`,
+    t('log.entry.context'),
+    t('log.columns.note'),
+  ];
+  return Papa.BYTE_ORDER_MARK + formatLines([columnNames]);
+}
+
+export function formatCsvRows(
+  entries: readonly ExportedEntry[],
+  { t, unit, profile }: DocumentContext,
+): string {
+  const name = escapeFormulas(profile.name);
+  const contextNames = new Map(
+    LOG_CONTEXTS.map((context) => [context, t(`log.contexts.${context}`)]),
+  );
+
+  return formatLines(
+    entries.map((entry) => {
+      const date = new Date(entry.takenAt);
+      return [
+        name,
+        formatIsoDate(date),
+        formatClockTime(date),
+        formatUtcOffset(date),
+        entry.glucoseMgdl === null ? null : formatGlucose(entry.glucoseMgdl, unit),
+        entry.meterLimit,
+        entry.carbsG,
+        entry.insulinKind === 'rapid' ? entry.insulinUnits : null,
+        entry.insulinKind === 'basal' ? entry.insulinUnits : null,
+        contextNames.get(entry.context),
+        escapeFormulas(entry.note),
+      ];
+    }),
+  );
+}
+
+function formatLines(rows: unknown[][]): string {
+  return Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
+}
+
+function escapeFormulas(text: string): string {
+  return text.replace(FORMULA_START_PATTERN, "$1'");
+}

@@ -1,0 +1,40 @@
+import { NOW_MS } from '../../../test/support/fixtures';
+import { createDemoSeed } from '../../demo-data/demo-seed';
+import type { Scenario } from '../scenario';
+
+const COUNT_QUERY_PATTERN = 'count.*from "log_entries"';
+
+export const runScenario: Scenario = async ({ language, t, openApp, capture }) => {
+  const page = await openApp({ path: '/export', seed: createDemoSeed(NOW_MS, language) });
+  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+  const setSqlFault = (kind: 'reject' | 'hang'): Promise<void> =>
+    page.evaluate(
+      `miqdarLaunchOptions.sqlFault = ${JSON.stringify({ pattern: COUNT_QUERY_PATTERN, kind })}`,
+    );
+
+  await capture('list');
+  await clickButton(t('documents.report.title'));
+  await capture('report');
+  await clickButton(t('common.back'));
+  await clickButton(t('documents.csv.title'));
+  await page.getByRole('radio', { name: t('documents.wholeLog') }).waitFor();
+  await setSqlFault('reject');
+  await clickButton(t('documents.shareCsv'));
+  await capture('csv-failed');
+  await setSqlFault('hang');
+  await clickButton(t('documents.shareCsv'));
+  await capture('csv-progress');
+
+  const path = '/export/report';
+  await openApp({ path });
+  await capture('report-empty');
+  await openApp({
+    path,
+    seed: { entries: [{ takenAt: Date.parse('2026-12-01'), glucoseMgdl: 110 }] },
+  });
+  await capture('report-empty-period-no-name');
+  await openApp({ path, sqlFault: { pattern: COUNT_QUERY_PATTERN, kind: 'hang' } });
+  await capture('report-loading');
+  await openApp({ path, sqlFault: { pattern: COUNT_QUERY_PATTERN, kind: 'reject' } });
+  await capture('report-error');
+};
