@@ -15,7 +15,7 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   await pressButton(t('common.save'));
   await capture('no-values');
   await typeText(t('log.columns.glucose'), '48');
-  await page.getByText(t('log.entry.low.action')).waitFor();
+  await page.getByText(t('log.entry.low.saveAndTreat')).waitFor();
   await capture('severe-low');
   await openField(t('log.columns.time'));
   await capture('time-picker');
@@ -33,6 +33,7 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   await typeText(t('log.columns.glucose'), '62');
   await pressButton(t('common.save'));
   await page.clock.resume();
+  await page.getByRole('dialog').waitFor();
   await capture('saved-low');
 
   page = await openApp({

@@ -9,7 +9,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { formatUnits } from '../../components/quantity-text';
 import { getDayStartMs, type TimeRange } from '../../data/log/local-days';
 import type { LogEntry } from '../../database/schema';
-import { formatDate, isolateLtr, type Language, type Translator } from '../../i18n';
+import { formatDate, isolateLtr, type Language, type Translate, type Translator } from '../../i18n';
 
 export const MISSING_VALUE = '–';
 
@@ -32,25 +32,27 @@ export function formatTargetRange(targetRange: TargetRange, unit: GlucoseUnit): 
   return isolateLtr(`${formatGlucose(targetLowMgdl, unit)}–${formatGlucose(targetHighMgdl, unit)}`);
 }
 
-/** Returns one phrase for each quantity in `entry`, such as "Rapid: 2 units". */
+type QuantityPhrases = { glucose?: string; carbs?: string; insulin?: string };
+
+/** Returns a phrase for each quantity in `entry`, such as "Rapid: 2 units". */
 export function describeQuantities(
   entry: LogEntry,
   unit: GlucoseUnit,
-  { t }: Translator,
-): string[] {
+  t: Translate,
+): QuantityPhrases {
   const { carbsG, insulinUnits, insulinKind } = entry;
   const reading = getEntryReading(entry);
-  const phrases: string[] = [];
+  const phrases: QuantityPhrases = {};
   if (reading !== null) {
     const unitText = typeof reading === 'number' ? ` ${t(`glucose.units.${unit}`)}` : '';
-    phrases.push(`${t('log.columns.glucose')}: ${formatGlucose(reading, unit)}${unitText}`);
+    phrases.glucose = `${t('log.columns.glucose')}: ${formatGlucose(reading, unit)}${unitText}`;
   }
   if (carbsG !== null) {
     const gramsWord = t('quantity.gramsWord', { count: carbsG });
-    phrases.push(`${t('log.entry.carbs')}: ${formatQuantity('carbs', carbsG, unit)} ${gramsWord}`);
+    phrases.carbs = `${t('log.entry.carbs')}: ${formatQuantity('carbs', carbsG, unit)} ${gramsWord}`;
   }
   if (insulinUnits !== null && insulinKind !== null) {
-    phrases.push(`${t(`log.insulinKinds.${insulinKind}`)}: ${formatUnits(insulinUnits, t)}`);
+    phrases.insulin = `${t(`log.insulinKinds.${insulinKind}`)}: ${formatUnits(insulinUnits, t)}`;
   }
   return phrases;
 }

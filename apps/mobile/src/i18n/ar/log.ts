@@ -77,7 +77,7 @@ export const log: ArabicCatalog<typeof english> = {
     insulinKind: 'نوع الإنسولين',
     date: 'التاريخ',
     context: 'توقيت القياس',
-    notePlaceholder: 'طعام، رياضة، مرض…',
+    notePlaceholder: 'طعام أو رياضة أو مرض',
     delete: 'حذف التسجيل',
     deleteTitle: 'حذف هذا التسجيل؟',
     deleteRapidWarning: 'لن تُحسب جرعته السريعة ضمن الإنسولين النشط بعد الحذف.',
@@ -88,7 +88,7 @@ export const log: ArabicCatalog<typeof english> = {
     low: {
       title: 'السكر منخفض',
       action: 'الانتقال إلى علاج الهبوط',
-      current: 'السكر منخفض. بالضغط هنا يُحفظ التسجيل وتظهر كمية السكر السريع اللازمة.',
+      saveAndTreat: 'حفظ وعلاج الهبوط',
       expired: 'مضى وقت على هذا القياس المنخفض. يُرجى إعادة القياس لحساب السكر السريع.',
       advice: 'يلزم علاج الهبوط أولًا، ثم إعادة القياس بعد %{minutes} دقيقة.',
     },

@@ -57,7 +57,7 @@ export const log = {
     insulinKind: 'Insulin kind',
     date: 'Date',
     context: 'Occasion',
-    notePlaceholder: 'Food, exercise, illness…',
+    notePlaceholder: 'Food, exercise or illness',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     deleteRapidWarning: 'Its rapid dose will no longer count as active insulin.',
@@ -68,7 +68,7 @@ export const log = {
     low: {
       title: 'Glucose is low',
       action: 'Open Low treatment',
-      current: 'Glucose is low. This saves the entry and shows how much fast sugar to give.',
+      saveAndTreat: 'Save and treat the low',
       expired: 'This low reading is not from just now. Test again to work out the fast sugar.',
       advice: 'Treat the low first, and recheck in %{minutes} minutes.',
     },

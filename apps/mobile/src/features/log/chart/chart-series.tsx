@@ -3,9 +3,9 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
 import { getPlottedMgdl } from '../../../components/plotted-glucose';
 import { useTheme } from '../../../ui';
-import { PLOT_HEIGHT, type ChartLayout } from './chart-layout';
+import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chart-layout';
 
-const DENSE_POINT_COUNT = 60;
+const DENSE_POINT_COUNT = 50;
 const SPARSE_STYLE = { dataPointsRadius: 3.6, thickness: 1 };
 const DENSE_STYLE = { dataPointsRadius: 2.3, thickness: 0.35 };
 
@@ -47,6 +47,8 @@ export const ChartSeries = memo(function ChartSeries({
 
   return (
     <LineChart
+      // LineChart keeps its old lines when only `x` values change, as after an edit of a time.
+      key={JSON.stringify(dataSet)}
       dataSet={dataSet}
       width={width}
       height={PLOT_HEIGHT}
@@ -63,8 +65,8 @@ export const ChartSeries = memo(function ChartSeries({
       xAxisThickness={0}
       yAxisThickness={0}
       yAxisLabelWidth={0}
-      // With 0, the canvas starts one pixel above the chart.
-      yAxisExtraHeight={1}
+      // With less, LineChart shifts its canvas up and clips the highest points.
+      yAxisExtraHeight={PLOT_TOP + 1}
     />
   );
 });

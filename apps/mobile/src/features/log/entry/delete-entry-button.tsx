@@ -52,7 +52,7 @@ export function DeleteEntryButton({
             <Text size="label" color="textSecondary">
               {`${formatDay(entry.takenAt, nowMs, translator)} · ${formatDate(entry.takenAt, 'time', language)}`}
             </Text>
-            {describeQuantities(entry, unit, translator).map((phrase) => (
+            {Object.values(describeQuantities(entry, unit, t)).map((phrase) => (
               <Text key={phrase} weight="semibold">
                 {phrase}
               </Text>

@@ -31,6 +31,7 @@ export function EntryForm({ entry }: { entry: LogEntry | null }): ReactNode {
   const alert = useReadingAlert(form, nowMs);
   const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
   const submission = useEntrySubmission({ entry, form, alert, disableGuard });
+  const hasLowAction = alert.isLow && !alert.isTyping;
 
   const actions = (
     <>
@@ -47,7 +48,16 @@ export function EntryForm({ entry }: { entry: LogEntry | null }): ReactNode {
           {t('log.entry.errors.notSaved')}
         </Text>
       )}
+      {hasLowAction && (
+        <Button
+          icon="lowGlucose"
+          label={t('log.entry.low.saveAndTreat')}
+          isDisabled={submission.isPending}
+          onPress={submission.treatLow}
+        />
+      )}
       <Button
+        variant={hasLowAction ? 'secondary' : 'primary'}
         label={t('common.save')}
         isPending={submission.isPending}
         isDisabled={submission.isSaved}
@@ -63,12 +73,7 @@ export function EntryForm({ entry }: { entry: LogEntry | null }): ReactNode {
       actions={actions}
     >
       <ScreenBody footer={footer}>
-        <ReadingSection
-          form={form}
-          alert={alert}
-          autoFocus={entry === null}
-          onTreatLow={submission.isPending ? undefined : submission.treatLow}
-        >
+        <ReadingSection form={form} alert={alert} autoFocus={entry === null}>
           <TimeFields form={form} nowMs={nowMs} />
         </ReadingSection>
         <DoseSection form={form} />

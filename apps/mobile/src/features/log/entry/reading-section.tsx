@@ -1,9 +1,10 @@
+import { THRESHOLDS } from '@miqdar/clinical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GlucoseField, MeterLimitChips } from '../../../components/glucose-field';
 import { GlucoseWarningBanner } from '../../../components/glucose-warning-banner';
 import { useTranslation } from '../../../i18n';
-import { Banner, Card, FieldError, useFormField } from '../../../ui';
+import { Banner, Card, FieldError, Text, useFormField } from '../../../ui';
 import type { EntryFormState } from './use-entry-form';
 import type { ReadingAlert } from './use-reading-alert';
 
@@ -11,13 +12,15 @@ type ReadingSectionProps = {
   form: EntryFormState;
   alert: ReadingAlert;
   autoFocus: boolean;
-  /** Undefined while a save is pending. */
-  onTreatLow: (() => void) | undefined;
   children: ReactNode;
 };
 
-export function ReadingSection(props: ReadingSectionProps): ReactNode {
-  const { form, alert, autoFocus, onTreatLow, children } = props;
+export function ReadingSection({
+  form,
+  alert,
+  autoFocus,
+  children,
+}: ReadingSectionProps): ReactNode {
   const { t } = useTranslation();
   const { error: submitError, ...glucoseField } = useFormField(form.control, 'glucose');
   const error = submitError ?? (alert.isTyping ? undefined : alert.error);
@@ -50,18 +53,35 @@ export function ReadingSection(props: ReadingSectionProps): ReactNode {
         </View>
         {error !== undefined && <FieldError message={error} />}
       </View>
-      {!alert.isTyping && alert.warning && <GlucoseWarningBanner warning={alert.warning} />}
-      {!alert.isTyping && alert.isLow && (
-        <Banner
-          isAlert={alert.warning === null}
-          tone="low"
-          icon="lowGlucose"
-          title={t('log.entry.low.action')}
-          description={t(alert.isCurrent ? 'log.entry.low.current' : 'log.entry.low.expired')}
-          onPress={onTreatLow}
-        />
-      )}
+      {!alert.isTyping && <AlertBanners alert={alert} />}
       {children}
     </Card>
+  );
+}
+
+function AlertBanners({
+  alert: { warning, isLow, isCurrent },
+}: {
+  alert: ReadingAlert;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {warning !== null && <GlucoseWarningBanner warning={warning} />}
+      {warning === null && isLow && (
+        <Banner
+          isAlert
+          tone="low"
+          icon="lowGlucose"
+          title={t('log.entry.low.title')}
+          description={t('log.entry.low.advice', { minutes: THRESHOLDS.recheckMinutes })}
+        />
+      )}
+      {isLow && !isCurrent && (
+        <Text size="label" color="textSecondary">
+          {t('log.entry.low.expired')}
+        </Text>
+      )}
+    </>
   );
 }

@@ -36,8 +36,8 @@ type EntrySubmission = {
 export function useEntrySubmission(options: SubmissionOptions): EntrySubmission {
   const { entry, form, alert, disableGuard } = options;
   const { t } = useTranslation();
-  const { getNowMs } = useServices();
-  const { showSuccess } = useToast();
+  const { getNowMs, logError } = useServices();
+  const { showSuccess, showError } = useToast();
   const dispatch = useAppDispatch();
   const { tdd, carbRatio } = useAppSelector(selectActiveProfile);
   const recentEntries = useAppSelector(selectRecentEntries);
@@ -106,16 +106,19 @@ export function useEntrySubmission(options: SubmissionOptions): EntrySubmission 
     })(),
   );
 
-  // An invalid field or a failed write must not block a low; the discard guard then asks first.
+  // Nothing blocks a low. When a field is invalid or unconfirmed, the discard guard asks about it.
   const treatLowAction = useAsyncAction(async () => {
     let loggedId = form.isReadingEdited ? null : entryId;
     try {
       await form.handleSubmit(async (fields) => {
         if (findUnconfirmedDose(fields) === null) loggedId = await writeEntry(fields);
       })();
-    } finally {
-      openLowTreatment(loggedId);
+    } catch (error) {
+      logError(error);
+      showError(t('common.saveFailed'));
+      disableGuard();
     }
+    openLowTreatment(loggedId);
   });
 
   return {
@@ -123,7 +126,7 @@ export function useEntrySubmission(options: SubmissionOptions): EntrySubmission 
     treatLow: treatLowAction.run,
     isPending: saveAction.isPending || treatLowAction.isPending,
     isSaved: savedId !== null,
-    hasFailed: saveAction.hasFailed || treatLowAction.hasFailed,
+    hasFailed: saveAction.hasFailed,
     dialogs: (
       <>
         {unconfirmedDose && (

@@ -12,26 +12,21 @@ import { describeQuantities, MISSING_VALUE } from '../log-text';
 import { ReadingBadge } from '../reading-badge';
 import { TableColumns } from './table-columns';
 
+/** A screen reader has no column titles here, so each cell's label names its quantity. */
 export function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
-  const translator = useTranslation();
-  const { t, language } = translator;
+  const { t, language } = useTranslation();
   const unit = useAppSelector(selectGlucoseUnit);
   const targetRange = useAppSelector(selectTargetRange);
   const reading = getEntryReading(entry);
-  const timeText = formatDate(entry.takenAt, 'time', language);
-  const contextText = entry.context === 'other' ? '' : t(`log.contexts.${entry.context}`);
-  const spokenPhrases = [
-    timeText,
-    reading !== null && t(`glucose.classes.${classifyGlucose(reading, targetRange)}`),
-    ...describeQuantities(entry, unit, translator),
-    contextText,
-    entry.note,
-  ];
+  const phrases = describeQuantities(entry, unit, t);
+  const readingLabel =
+    reading === null
+      ? undefined
+      : `${phrases.glucose}, ${t(`glucose.classes.${classifyGlucose(reading, targetRange)}`)}`;
 
   return (
     <ListGroupCell isFirst={false} isLast={false}>
       <Touchable
-        aria-label={spokenPhrases.filter(Boolean).join(', ')}
         accessibilityHint={t('log.entry.editTitle')}
         onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
         className="min-h-control justify-center px-card py-2"
@@ -39,33 +34,55 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
         <TableColumns
           time={
             <Text size="caption" color="textSecondary">
-              {timeText}
+              {formatDate(entry.takenAt, 'time', language)}
             </Text>
           }
-          glucose={<ReadingBadge reading={reading} />}
-          carbs={<Amount value={entry.carbsG} />}
+          glucose={
+            <LabelledCell label={readingLabel}>
+              <ReadingBadge reading={reading} />
+            </LabelledCell>
+          }
+          carbs={
+            <LabelledCell label={phrases.carbs}>
+              <Amount value={entry.carbsG} />
+            </LabelledCell>
+          }
           insulin={
-            <>
+            <LabelledCell label={phrases.insulin}>
               <Amount value={entry.insulinUnits} />
               <InsulinKindLabel insulinKind={entry.insulinKind} />
-            </>
+            </LabelledCell>
           }
-          note={<NoteCell note={entry.note} contextText={contextText} />}
+          note={<NoteCell note={entry.note} context={entry.context} />}
         />
       </Touchable>
     </ListGroupCell>
   );
 }
 
+type LabelledCellProps = { label: string | undefined; children: ReactNode };
+
+function LabelledCell({ label, children }: LabelledCellProps): ReactNode {
+  return (
+    <View role="group" aria-label={label} aria-hidden={label === undefined} className="items-start">
+      {children}
+    </View>
+  );
+}
+
 function Amount({ value }: { value: number | null }): ReactNode {
-  return value === null ? (
-    <Text isMono color="textSecondary">
-      {MISSING_VALUE}
-    </Text>
-  ) : (
-    <Text isMono weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
-      {roundToDecimals(value, 2)}
-    </Text>
+  return (
+    <View className="min-h-7 justify-center">
+      {value === null ? (
+        <Text isMono color="textSecondary">
+          {MISSING_VALUE}
+        </Text>
+      ) : (
+        <Text isMono weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="pe-1">
+          {roundToDecimals(value, 2)}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -74,11 +91,11 @@ function InsulinKindLabel({ insulinKind }: Pick<LogEntry, 'insulinKind'>): React
   if (insulinKind === null) return null;
   const label = t(`log.insulinKinds.${insulinKind}`);
   return insulinKind === 'rapid' ? (
-    <Text size="caption" color="textSecondary">
+    <Text size="caption" color="textSecondary" className="-mt-1">
       {label}
     </Text>
   ) : (
-    <View className="rounded-checkbox bg-primaryContainer px-1.5">
+    <View className="-ms-1.5 -mt-0.5 rounded-checkbox bg-primaryContainer px-1.5">
       <Text size="caption" weight="semibold" color="primary">
         {label}
       </Text>
@@ -86,19 +103,21 @@ function InsulinKindLabel({ insulinKind }: Pick<LogEntry, 'insulinKind'>): React
   );
 }
 
-function NoteCell({ note, contextText }: { note: string; contextText: string }): ReactNode {
+function NoteCell({ note, context }: Pick<LogEntry, 'note' | 'context'>): ReactNode {
+  const { t } = useTranslation();
+  if (note === '' && context === 'other') return null;
   return (
-    <>
+    <View className="max-w-full flex-row flex-wrap gap-x-2 pt-1">
       {note !== '' && (
         <Text size="caption" numberOfLines={2} className="max-w-full">
           {isolateText(note)}
         </Text>
       )}
-      {contextText !== '' && (
+      {context !== 'other' && (
         <Text size="caption" color="textSecondary">
-          {contextText}
+          {t(`log.contexts.${context}`)}
         </Text>
       )}
-    </>
+    </View>
   );
 }

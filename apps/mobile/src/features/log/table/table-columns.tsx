@@ -4,10 +4,15 @@ import { useWindowDimensions, View } from 'react-native';
 /** Below this window width, in units of scaled text, the note moves under the other columns. */
 const NOTE_COLUMN_MIN_WIDTH = 375;
 
-/** The width of each column's longest content, at a font scale of 1. */
-const COLUMN_WIDTHS = { time: 62, glucose: 80, carbs: 50, insulin: 52, note: 60 };
+/** Each width fits the column's longest content at a font scale of 1. */
+const VALUE_COLUMNS = [
+  { name: 'time', width: 62 },
+  { name: 'glucose', width: 80 },
+  { name: 'carbs', width: 53 },
+  { name: 'insulin', width: 53 },
+] as const;
 
-type ColumnName = keyof typeof COLUMN_WIDTHS;
+type Cells = Record<(typeof VALUE_COLUMNS)[number]['name'] | 'note', ReactNode>;
 
 export function useHasNoteColumn(): boolean {
   const { width, fontScale } = useWindowDimensions();
@@ -15,29 +20,25 @@ export function useHasNoteColumn(): boolean {
 }
 
 /** Aligns the cells of the header and of each row. Large text wraps cells instead of clipping. */
-export function TableColumns(cells: Record<ColumnName, ReactNode>): ReactNode {
+export function TableColumns(cells: Cells): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasNoteColumn = useHasNoteColumn();
 
-  function renderCell(name: ColumnName): ReactNode {
-    const flexGrow = name === 'note' || !hasNoteColumn ? 1 : 0;
-    return (
-      <View className="items-start" style={{ width: COLUMN_WIDTHS[name] * fontScale, flexGrow }}>
-        {cells[name]}
-      </View>
-    );
-  }
-
   return (
     <>
-      <View className="flex-row flex-wrap items-center">
-        {renderCell('time')}
-        {renderCell('glucose')}
-        {renderCell('carbs')}
-        {renderCell('insulin')}
-        {hasNoteColumn && renderCell('note')}
+      <View className="flex-row flex-wrap items-start">
+        {VALUE_COLUMNS.map(({ name, width }) => (
+          <View
+            key={name}
+            className="min-h-7 items-start justify-center"
+            style={{ width: width * fontScale, flexGrow: hasNoteColumn ? 0 : 1 }}
+          >
+            {cells[name]}
+          </View>
+        ))}
+        {hasNoteColumn && <View className="flex-1 items-start">{cells.note}</View>}
       </View>
-      {!hasNoteColumn && <View className="flex-row flex-wrap gap-x-2">{cells.note}</View>}
+      {!hasNoteColumn && cells.note}
     </>
   );
 }
