@@ -10,7 +10,7 @@ export const runScenario: Scenario = async ({ language, t, apiUrl, openApp, capt
     page.getByRole('button', { name }).first().click();
   const typeQuery = (query: string): Promise<void> => page.getByRole('searchbox').fill(query);
 
-  await page.getByText(t('articles.latest')).waitFor();
+  await page.getByRole('button', { name: t('articles.latest') }).waitFor();
   await capture('list');
   await pressButton(t('articles.showBookmarks'));
   await capture('no-bookmarks');

@@ -90,7 +90,7 @@ test('finds an article by a synonym', async () => {
   expect(await findIds({ query: 'الهبوط' })).toEqual(['insulin']);
 });
 
-test.each(['strong', 'amp', 'sport juice', "z' or 1=1 --", 'z%'])(
+test.each(['strong', 'amp', 'sport juice', "z' or 1=1 --", 's*r'])(
   'finds nothing for %s',
   async (query) => {
     expect(await findIds({ query })).toEqual([]);

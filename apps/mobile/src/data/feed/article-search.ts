@@ -12,9 +12,9 @@ const SYNONYM_GROUPS = ['هبوط انخفاض منخفض', 'ارتفاع مرت
 
 type ArticleSearchFields = { titleSearchText: string; fullSearchText: string; wordCount: number };
 
-/** A space precedes every token, so that it marks the start of a word. */
+/** Joins the distinct `tokens`, each after a space that marks the start of a word. */
 function joinTokens(tokens: string[]): string {
-  return ` ${tokens.join(' ')}`;
+  return ` ${[...new Set(tokens)].join(' ')}`;
 }
 
 export function createSearchFields({ title, body }: FeedArticle): ArticleSearchFields {
@@ -42,5 +42,7 @@ export function matchQuery(column: Column, query: string): SQL | undefined {
  */
 function matchToken(column: Column, token: string): SQL {
   const substring = LATIN_OR_NUMERIC_TOKEN.test(token) ? joinTokens([token]) : token;
-  return sql`instr(${column}, ${substring}) > 0`;
+  // GLOB scans faster than instr, and a token holds none of its wildcards.
+  const pattern = `*${substring}*`;
+  return sql`${column} glob ${pattern}`;
 }

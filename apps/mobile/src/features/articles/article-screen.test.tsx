@@ -1,7 +1,8 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import type { FeedArticle } from '@miqdar/api-contract';
 import { fontFamilies, palettes } from '@miqdar/design-tokens';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Image, Platform, StyleSheet } from 'react-native';
 import type { FakeDevice } from '../../../../../test/support/fake-device';
 import { createFeedArticle } from '../../../../../test/support/fake-feed';
@@ -22,14 +23,15 @@ type Element = ReturnType<typeof screen.getByText>;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 /** The library warns of rapid updates when it mounts within 60 ms of the fake clock's start. */
-async function pressLatestArticle(): Promise<void> {
+async function navigateToArticle(): Promise<void> {
   await advanceTime(1000);
-  await pressButton(/Latest|الأحدث/);
+  act(() => router.push('/article/article-1'));
+  await advanceTime(0);
 }
 
 async function reopenArticle(device: FakeDevice): Promise<void> {
-  await restartApp(device, '/articles');
-  await pressLatestArticle();
+  await restartApp(device);
+  await navigateToArticle();
 }
 
 async function openArticle(
@@ -37,8 +39,8 @@ async function openArticle(
   appLanguage: Language = 'en',
 ): Promise<FakeDevice> {
   const page = { articles: [createFeedArticle(overrides)] };
-  const { device } = await launchWithFeed('/articles', page, { language: appLanguage });
-  await pressLatestArticle();
+  const { device } = await launchWithFeed('/', page, { language: appLanguage });
+  await navigateToArticle();
   return device;
 }
 

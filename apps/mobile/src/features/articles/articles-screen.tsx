@@ -19,8 +19,8 @@ function getHeroArticle({ filter, articles }: ArticleResults): ArticleSummary | 
 
 export function ArticlesScreen(): ReactNode {
   const { t } = useTranslation();
-  const sync = useFeedSync();
   const list = useArticleList();
+  const sync = useFeedSync();
   const listRef = useRef<FlashListRef<ArticleSummary>>(null);
   const { filter, results, changeFilter } = list;
   const heroArticle = results && getHeroArticle(results);

@@ -32,7 +32,9 @@ export function MeterScreen(): ReactNode {
   const query = useFeedQuery(findFeedMeta);
   const meta = query.status === 'success' ? query.data : null;
   const shopUrl = parseWebUrl(meta?.meterShopUrl ?? '');
-  const status = meta === null && sync.status === 'syncing' ? 'loading' : query.status;
+  const canSync = sync.status !== 'offline' && sync.status !== 'failed';
+  const isAwaitingFirstSync = query.status === 'success' && meta === null && canSync;
+  const status = isAwaitingFirstSync ? 'loading' : query.status;
 
   return (
     <Screen title={t('common.sections.meter')} onBack={navigateBack}>

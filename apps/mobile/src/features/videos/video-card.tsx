@@ -48,7 +48,7 @@ export function VideoCard({ video, onPress }: VideoLinkProps): ReactNode {
 export function VideoRow({ video, onPress }: VideoLinkProps): ReactNode {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-gap p-gap">
-      <View className="w-32">
+      <View className="w-2/5">
         <VideoThumbnail video={video} />
       </View>
       <VideoCaption video={video} />

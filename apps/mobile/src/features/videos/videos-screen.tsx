@@ -15,25 +15,26 @@ import { VideoSkeleton } from './video-skeleton';
 
 export function VideosScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const sync = useFeedSync();
   const [showsAllLanguages, setShowsAllLanguages] = useState(false);
-  const videoCount = useFeedQuery(countVideos);
-  const videos = useFeedQuery(
+  const query = useFeedQuery(
     useCallback(
-      (transaction: Transaction) => findVideos(transaction, showsAllLanguages ? null : language),
+      async (transaction: Transaction) => ({
+        videos: await findVideos(transaction, showsAllLanguages ? null : language),
+        cachedCount: await countVideos(transaction),
+      }),
       [showsAllLanguages, language],
     ),
   );
-  const hasCachedVideos = videoCount.status === 'success' && videoCount.data > 0;
+  const sync = useFeedSync();
+  const hasCachedVideos = query.status === 'success' && query.data.cachedCount > 0;
 
   function renderEmptyList(): ReactElement {
     const skeleton = <VideoSkeleton cardCount={2} />;
-    if (videos.status === 'loading') return skeleton;
-    if (videos.status === 'error') {
-      return <ErrorState onRetry={() => [videoCount, videos].forEach(({ retry }) => retry())} />;
-    }
-    if (!hasCachedVideos)
+    if (query.status === 'loading') return skeleton;
+    if (query.status === 'error') return <ErrorState onRetry={query.retry} />;
+    if (!hasCachedVideos) {
       return <EmptyCacheState section="videos" sync={sync} skeleton={skeleton} />;
+    }
     return (
       <EmptyState
         icon="globe"
@@ -47,7 +48,7 @@ export function VideosScreen(): ReactNode {
     <Screen title={t('common.sections.videos')} onBack={navigateBack}>
       <FeedList
         sync={sync}
-        data={videos.status === 'success' ? videos.data : []}
+        data={query.status === 'success' ? query.data.videos : []}
         renderItem={({ item }) => (
           <VideoCard
             video={item}
@@ -55,7 +56,7 @@ export function VideosScreen(): ReactNode {
           />
         )}
         ListHeaderComponent={
-          hasCachedVideos ? (
+          hasCachedVideos || query.status === 'loading' ? (
             <View className="gap-gap pb-gap pt-1">
               <View className="flex-row">
                 <Chip
