@@ -45,8 +45,13 @@ CREATE TABLE `device_settings` (
 --> statement-breakpoint
 CREATE TABLE `article_bodies` (
 	`article_id` text PRIMARY KEY NOT NULL,
-	`search_text` text NOT NULL,
 	`body` text NOT NULL,
+	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `article_search_texts` (
+	`article_id` text PRIMARY KEY NOT NULL,
+	`search_text` text NOT NULL,
 	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
