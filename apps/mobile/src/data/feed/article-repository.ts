@@ -2,7 +2,7 @@ import type { ContentLanguage, FeedArticle } from '@miqdar/api-contract';
 import { and, desc, eq, exists, inArray, isNotNull, not, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
 import { insertRows, splitIntoBatches } from '../../database/insert-rows';
-import { articleBodies, articles, bookmarks } from '../../database/schema';
+import { articleBodies, articles, articleSearchTexts, bookmarks } from '../../database/schema';
 import { createSearchFields, matchQuery } from './article-search';
 import { matchLanguage } from './language-filter';
 
@@ -48,10 +48,13 @@ export async function findArticleSummaries(
 
   const bodyMatch = exists(
     transaction
-      .select({ articleId: articleBodies.articleId })
-      .from(articleBodies)
+      .select({ articleId: articleSearchTexts.articleId })
+      .from(articleSearchTexts)
       .where(
-        and(eq(articleBodies.articleId, articles.id), matchQuery(articleBodies.searchText, query)),
+        and(
+          eq(articleSearchTexts.articleId, articles.id),
+          matchQuery(articleSearchTexts.searchText, query),
+        ),
       ),
   );
   const bodyResults = await selectSummaries(
@@ -104,6 +107,7 @@ export async function applyFeedArticles(
 
   const summaryRows: (typeof articles.$inferInsert)[] = [];
   const bodyRows: (typeof articleBodies.$inferInsert)[] = [];
+  const searchRows: (typeof articleSearchTexts.$inferInsert)[] = [];
   for (const article of articlesById.values()) {
     const { body, publishedAt, ...summary } = article;
     const { titleSearchText, fullSearchText, wordCount } = createSearchFields(article);
@@ -113,10 +117,12 @@ export async function applyFeedArticles(
       wordCount,
       searchText: titleSearchText,
     });
-    bodyRows.push({ articleId: article.id, searchText: fullSearchText, body });
+    bodyRows.push({ articleId: article.id, body });
+    searchRows.push({ articleId: article.id, searchText: fullSearchText });
   }
   await insertRows(transaction, articles, summaryRows);
   await insertRows(transaction, articleBodies, bodyRows);
+  await insertRows(transaction, articleSearchTexts, searchRows);
 }
 
 export async function insertBookmark(transaction: Transaction, articleId: string): Promise<void> {

@@ -22,9 +22,15 @@ export const articleBodies = sqliteTable('article_bodies', {
   articleId: text()
     .primaryKey()
     .references(() => articles.id, { onDelete: 'cascade' }),
-  /** The normalized words of the title and the body. */
-  searchText: text().notNull(),
   body: text().notNull(),
+});
+
+/** The normalized words of each title and body, which a search scans without reading the HTML. */
+export const articleSearchTexts = sqliteTable('article_search_texts', {
+  articleId: text()
+    .primaryKey()
+    .references(() => articles.id, { onDelete: 'cascade' }),
+  searchText: text().notNull(),
 });
 
 /** `articleId` is no foreign key: a restored bookmark can precede the sync of its article. */
