@@ -117,3 +117,17 @@ test('the chosen language and theme apply to later pages', async () => {
 
   expect(await page.locator('html[dir="rtl"][data-theme="dark"]').count()).toBe(1);
 });
+
+test('a save refused for lack of access succeeds on reload after the link is opened', async () => {
+  const { backend, accessUrl, page } = await openConsole();
+  await page.goto('/meter');
+  await page.getByLabel('English text').fill('Typed text');
+  await page.context().clearCookies();
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await page.getByText('Open the console with its link').waitFor();
+
+  await page.request.get(accessUrl);
+  await page.reload();
+
+  expect((await fetchFeedPage(backend.url)).meta.meterTextEn).toBe('Typed text');
+});

@@ -13,6 +13,7 @@ export async function openConsole({
   ...backendOptions
 }: ConsoleOptions = {}): Promise<{
   backend: TestBackend;
+  accessUrl: string;
   page: Page;
 }> {
   const backend = await startBackend(backendOptions);
@@ -24,5 +25,5 @@ export async function openConsole({
 
   const page = await browser.newPage({ baseURL: accessUrl, locale, colorScheme });
   await page.goto(accessUrl);
-  return { backend, page };
+  return { backend, accessUrl, page };
 }

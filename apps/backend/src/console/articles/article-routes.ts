@@ -1,4 +1,8 @@
-import { ARTICLE_CATEGORIES, getArticleCategoryName } from '@miqdar/api-contract';
+import {
+  ARTICLE_CATEGORIES,
+  CONTENT_LANGUAGES,
+  getArticleCategoryName,
+} from '@miqdar/api-contract';
 import { getArticleCategoryIcon } from '@miqdar/design-tokens';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { articleStatus, type ArticleRow } from '../../database/schema';
@@ -41,7 +45,10 @@ export function registerArticleRoutes(server: FastifyInstance, context: ConsoleC
 
   async function renderEditor(reply: FastifyReply, state: EditorState): Promise<FastifyReply> {
     const { article } = state;
-    const language = article?.language ?? reply.request.language;
+    const language =
+      findOption(CONTENT_LANGUAGES, state.values?.language) ??
+      article?.language ??
+      reply.request.language;
     const publishAt =
       article?.status === 'scheduled' && article.publishedAt
         ? convertToLocalTime(article.publishedAt, timeZone)

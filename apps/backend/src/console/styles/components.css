@@ -45,6 +45,10 @@
   text-decoration: none;
 }
 
+.button:not(.icon-only) {
+  min-width: 6rem;
+}
+
 .button:hover,
 .chip:hover {
   filter: brightness(0.95);

@@ -72,6 +72,11 @@
   border: 0;
 }
 
+.table-note .banner {
+  flex: 1;
+  text-align: start;
+}
+
 .table .table-note td {
   padding-top: 0;
 }
