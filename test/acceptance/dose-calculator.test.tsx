@@ -10,6 +10,7 @@ import {
   openCalculator,
   openTab,
 } from '../support/calculator';
+import { pressButton, pressControl } from '../support/launch-app';
 
 describe('acceptance check 2: factors', () => {
   test('a TDD of 25 shows CR 20 g/U, ISF 72 mg/dL/U and RF 3.6', async () => {
@@ -89,6 +90,23 @@ describe('two children', () => {
     await fillMeal('120', '60');
 
     expect(getTotal()).toBe(expectedTotal);
+  });
+
+  test('switching the child clears the typed meal and factors', async () => {
+    await openCalculator('factors', { profiles });
+    await fillField('Total daily dose', '12');
+    await openTab('Meal dose');
+    await fillMeal('192', '60');
+
+    await openTab('Home');
+    await pressButton('Change person, now Layla');
+    await pressControl('radio', /Omar/);
+    await openTab('Calculator');
+
+    expect(screen.getByLabelText('Current glucose')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Meal carbs')).toHaveDisplayValue('');
+    await openTab('Factors');
+    expect(screen.getByLabelText('Total daily dose')).toHaveDisplayValue('');
   });
 
   test("one child's dose is not the other's active insulin", async () => {

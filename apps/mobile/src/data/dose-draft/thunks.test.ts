@@ -23,6 +23,21 @@ async function sendLoggedLow(
   return { device, store };
 }
 
+test('a second save after the first has finished writes nothing', async () => {
+  const device = new FakeDevice();
+  const store = createStore(device.services);
+  await store.dispatch(startApp());
+  store.dispatch(
+    glucoseChanged({ text: '192', meterLimit: null, nowMs: device.services.getNowMs() }),
+  );
+  const dose: CalculatorResult = { tab: 'meal', reading: 192, carbsG: 60, insulinUnits: 4 };
+  await store.dispatch(saveResult(dose));
+
+  await store.dispatch(saveResult(dose));
+
+  expect(device.getRows('log_entries')).toHaveLength(1);
+});
+
 describe('saving the treatment of a low that is already logged', () => {
   test('adds the carbs to its entry', async () => {
     const { device, store } = await sendLoggedLow({});

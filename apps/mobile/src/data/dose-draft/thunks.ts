@@ -14,9 +14,14 @@ export type CalculatorResult = {
   insulinUnits: number;
 };
 
-/** Writes `result` to the log, then clears the draft. A reading is never logged twice. */
-export function saveResult(result: CalculatorResult): AppThunk {
+/**
+ * Writes `result` to the log, then clears the draft. Resolves to false, without writing, when the
+ * draft is already cleared: a closing sheet still receives taps.
+ */
+export function saveResult(result: CalculatorResult): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    if (selectDoseDraft(getState()).typedAtMs === null) return false;
+
     const isTreatment = result.tab === 'low' && result.carbsG !== null;
     const loggedLow = isTreatment ? findLoggedLow(getState(), result.reading) : undefined;
     if (loggedLow === undefined) {
@@ -27,6 +32,7 @@ export function saveResult(result: CalculatorResult): AppThunk {
       await dispatch(editEntry(loggedLow.id, { carbsG: result.carbsG }));
     }
     dispatch(resultSaved(result.tab));
+    return true;
   };
 }
 
@@ -47,6 +53,7 @@ function addResultEntry({ tab, reading, carbsG, insulinUnits }: CalculatorResult
   };
 }
 
+/** Returns the entry that already holds `reading`, so that it is not logged twice. */
 function findLoggedLow(state: RootState, reading: GlucoseReading | null): LogEntry | undefined {
   const { loggedEntryId } = selectDoseDraft(state);
   return selectRecentEntries(state).find(

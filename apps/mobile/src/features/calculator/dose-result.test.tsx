@@ -257,6 +257,6 @@ describe('ratio periods', () => {
     await advanceTime(5 * MINUTE_MS);
 
     expect(getTotal()).toBe('4 units');
-    expect(screen.queryByText('Lunch')).toBeNull();
+    expect(screen.getByText('Usual factors')).toBeOnTheScreen();
   });
 });

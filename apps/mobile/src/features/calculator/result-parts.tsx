@@ -1,4 +1,3 @@
-import type { RatioPeriod } from '@miqdar/clinical';
 import type { ColorName } from '@miqdar/design-tokens';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,29 +5,36 @@ import { View } from 'react-native';
 import { useIsTyping } from '../../components/use-is-typing';
 import { useAppSelector } from '../../data/hooks';
 import { selectDisplayedProfileName } from '../../data/profile/selectors';
-import { useTranslation } from '../../i18n';
+import { useTranslation, type Translate } from '../../i18n';
 import { Badge, Icon, Text, useAnnouncement } from '../../ui';
+import type { DoseSnapshot } from './use-dose-snapshot';
 
-type ResultHeadingProps = { title: string; color: ColorName; period: RatioPeriod | null };
+/** Names the factors that a result used; null for a profile without ratio periods. */
+export function getPeriodName({ profile, factors }: DoseSnapshot, t: Translate): string | null {
+  if (profile.ratioPeriods.length === 0) return null;
+  return factors.period?.name ?? t('calculator.usualFactors');
+}
+
+type ResultHeadingProps = { title: string; color: ColorName; periodName: string | null };
 
 /** Names the result, its ratio period and, with two or more people, the person it is for. */
-export function ResultHeading({ title, color, period }: ResultHeadingProps): ReactNode {
+export function ResultHeading({ title, color, periodName }: ResultHeadingProps): ReactNode {
   const profileName = useAppSelector(selectDisplayedProfileName);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-1">
       <Text size="label" color={color} className="shrink">
         {title}
       </Text>
-      {(profileName !== null || period !== null) && (
+      {(profileName !== null || periodName !== null) && (
         <View className="shrink flex-row gap-1">
           {profileName !== null && (
             <View className="shrink">
               <Badge label={profileName} tone="primary" icon="person" />
             </View>
           )}
-          {period !== null && (
+          {periodName !== null && (
             <View className="shrink">
-              <Badge label={period.name} tone="primary" icon="clock" />
+              <Badge label={periodName} tone="primary" icon="clock" />
             </View>
           )}
         </View>

@@ -11,7 +11,8 @@ export function useSaveResult(): AsyncAction<[CalculatorResult]> {
   const dispatch = useAppDispatch();
 
   return useAsyncAction(async (result: CalculatorResult) => {
-    await dispatch(saveResult(result));
+    const isSaved = await dispatch(saveResult(result));
+    if (!isSaved) return;
     Keyboard.dismiss();
     showSuccess(t('calculator.dose.saved'));
     // A low can be saved from any tab, and its countdown is on Low treatment.

@@ -9,6 +9,7 @@ export const calculator: ArabicCatalog<typeof english> = {
     carbs: 'كربوهيدرات الوجبة',
     activeInsulin: 'الإنسولين النشط',
   },
+  usualFactors: 'المعاملات المعتادة',
   pickFoods: 'اختيار الأطعمة',
   targetNotAboveLow: 'يُرجى إدخال هدف أعلى من حد الهبوط %{targetLow}',
   expired: {

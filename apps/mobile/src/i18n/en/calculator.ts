@@ -6,6 +6,7 @@ export const calculator = {
     carbs: 'Meal carbs',
     activeInsulin: 'Active insulin',
   },
+  usualFactors: 'Usual factors',
   pickFoods: 'Pick foods',
   targetNotAboveLow: 'Enter a target above your low limit of %{targetLow}',
   expired: {
@@ -58,7 +59,7 @@ export const calculator = {
   saveSheet: {
     title: 'Save this dose',
     givenLabel: 'Rapid insulin given',
-    givenHint: 'Calculated: %{dose}. Change it if a different amount was given.',
+    givenHint: 'Calculated: %{dose}. Edit it if you gave more or less.',
   },
   low: {
     banner: 'Treat the low first: %{carbsG} g of fast carbs',

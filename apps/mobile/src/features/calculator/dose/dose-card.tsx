@@ -6,7 +6,7 @@ import { isolateLtr, useTranslation } from '../../../i18n';
 import { HeroCard, HeroDivider, Text } from '../../../ui';
 import type { DoseOutcome } from '../evaluate-dose';
 import { formatGlucoseFormula, formatMealFormula } from '../format-formula';
-import { DoctorReviewLine, ResultFigure, ResultHeading } from '../result-parts';
+import { DoctorReviewLine, getPeriodName, ResultFigure, ResultHeading } from '../result-parts';
 import type { DoseSnapshot } from '../use-dose-snapshot';
 
 type DoseCardProps = { hasMeal: boolean; snapshot: DoseSnapshot; outcome: DoseOutcome };
@@ -29,7 +29,11 @@ export function DoseCard({ hasMeal, snapshot, outcome }: DoseCardProps): ReactNo
   return (
     <HeroCard className="gap-2">
       <View>
-        <ResultHeading title={title} color="onHeroSecondary" period={snapshot.factors.period} />
+        <ResultHeading
+          title={title}
+          color="onHeroSecondary"
+          periodName={getPeriodName(snapshot, t)}
+        />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <ResultFigure
             title={title}

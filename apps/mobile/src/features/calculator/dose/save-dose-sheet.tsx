@@ -19,7 +19,7 @@ export function SaveDoseSheet({ tab, snapshot, outcome, onClose }: SaveDoseSheet
 
   return (
     <>
-      <Sheet onClose={onClose}>
+      <Sheet isDirty={form.isDirty} onClose={onClose}>
         <View className="flex-row items-center gap-2">
           <Text role="heading" size="heading" weight="bold" className="flex-1">
             {t('calculator.saveSheet.title')}

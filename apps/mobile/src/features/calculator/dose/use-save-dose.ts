@@ -17,6 +17,7 @@ type UnconfirmedDose = { insulinUnits: number; reasons: DoseSizeReason[] };
 type SaveDose = {
   field: { value: string; error: string | undefined; onChangeText: (text: string) => void };
   dialog: (UnconfirmedDose & { onConfirm: () => void; onCancel: () => void }) | null;
+  isDirty: boolean;
   isPending: boolean;
   hasFailed: boolean;
   submitDose: () => void;
@@ -68,6 +69,7 @@ export function useSaveDose({ tab, snapshot, outcome }: SaveDoseOptions): SaveDo
       onConfirm: () => saveDose(unconfirmedDose.insulinUnits),
       onCancel: () => setUnconfirmedDose(null),
     },
+    isDirty: text !== String(dose.totalUnits),
     isPending,
     hasFailed,
     submitDose,

@@ -27,7 +27,7 @@ export function FactorsCard({ factors, isEdited }: FactorsCardProps): ReactNode 
 
   return (
     <HeroCard className="gap-2">
-      <ResultHeading title={title} color="onHeroSecondary" period={null} />
+      <ResultHeading title={title} color="onHeroSecondary" periodName={null} />
       {FACTOR_NAMES.map((name) => (
         <Fragment key={name}>
           <FactorRow

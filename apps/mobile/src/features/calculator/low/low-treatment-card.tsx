@@ -5,7 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { Card, Divider, Text, useTheme } from '../../../ui';
 import { FactTile } from '../fact-tile';
 import { formatGlucoseFormula } from '../format-formula';
-import { DoctorReviewLine, ResultFigure, ResultHeading } from '../result-parts';
+import { DoctorReviewLine, getPeriodName, ResultFigure, ResultHeading } from '../result-parts';
 import type { DoseSnapshot } from '../use-dose-snapshot';
 
 type LowTreatmentCardProps = { snapshot: DoseSnapshot; plan: LowTreatmentPlan };
@@ -24,7 +24,11 @@ export function LowTreatmentCard({ snapshot, plan }: LowTreatmentCardProps): Rea
       style={{ borderWidth: 1.5, borderColor: colors.low }}
     >
       <View>
-        <ResultHeading title={title} color="textSecondary" period={snapshot.factors.period} />
+        <ResultHeading
+          title={title}
+          color="textSecondary"
+          periodName={getPeriodName(snapshot, t)}
+        />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <ResultFigure
             title={title}
