@@ -34,27 +34,33 @@ export function FactorSummary({
       {rows.map(({ name, label, unitLabel }) => {
         const value = profile[name];
         return (
-          <View key={name} accessible className="flex-row items-baseline gap-1.5">
-            <Text size="label" className="flex-1">
-              {label}
-            </Text>
-            {value !== null && (
-              <Text size="subheading" weight="semibold" isMono>
+          <View key={name} accessible className="flex-row items-center gap-gap">
+            <View className="flex-1">
+              <Text size="label" weight="semibold">
+                {label}
+              </Text>
+              <Text size="caption" color="textSecondary">
+                {unitLabel}
+              </Text>
+            </View>
+            {value === null ? (
+              <Text size="label" color="textSecondary">
+                {t('profile.notSet')}
+              </Text>
+            ) : (
+              <Text size="heading" weight="semibold" color="primary" isMono>
                 {formatQuantity(name, value, unit)}
               </Text>
             )}
-            <Text size="caption" color="textSecondary">
-              {value === null ? t('profile.notSet') : unitLabel}
-            </Text>
           </View>
         );
       })}
       {periodCount > 0 && (
         <View accessible className="flex-row items-baseline gap-1.5">
-          <Text size="label" className="flex-1">
+          <Text size="label" weight="semibold" className="flex-1">
             {t('profile.periods.title')}
           </Text>
-          <Text size="label" weight="semibold">
+          <Text size="label" weight="semibold" color="primary">
             {t('profile.periods.count', { count: periodCount })}
           </Text>
         </View>

@@ -74,5 +74,5 @@ function describePerson(person: PersonPlan, t: Translate): string {
   if (added.length > 0) parts.push(t('backup.preview.addedEntries', { count: added.length }));
   if (updated.length > 0)
     parts.push(t('backup.preview.updatedCount', { updatedCount: updated.length }));
-  return parts.join(' · ');
+  return parts.join('\n');
 }

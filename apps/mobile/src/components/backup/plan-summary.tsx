@@ -10,7 +10,7 @@ import {
 import type { RestorePreview } from '../../data/backup/thunks';
 import { formatAge, formatDate, useTranslation } from '../../i18n';
 import { useNowMs } from '../../services/use-now-ms';
-import { Banner, HeroCard, Icon, ListGroup, ListRow, SectionTitle, Text } from '../../ui';
+import { Banner, HeroCard, ListGroup, ListRow, SectionTitle, Text } from '../../ui';
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -30,22 +30,21 @@ export function PlanHeader({ backup: { createdAt }, plan }: RestorePreview): Rea
 
   return (
     <>
-      <HeroCard accessible className="flex-row items-center gap-gap">
-        <View className="flex-1">
-          <Text size="label" color="onHeroSecondary">
-            {t('backup.preview.madeAt', { time: formatDate(createdAt, 'time', language) })}
-          </Text>
+      <HeroCard accessible className="gap-0.5">
+        <Text size="label" color="onHeroSecondary">
+          {t('backup.preview.madeAt', { time: formatDate(createdAt, 'time', language) })}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
           <Text size="figure" weight="bold" color="onHero">
             {formatDate(createdAt, 'dayMonthYear', language)}
           </Text>
           {!isFuture && (
-            <Text size="label" color="onHeroSecondary">
-              {formatAge(ageMs, t)}
-            </Text>
+            <View className="rounded-pill bg-onBrandOverlay px-2.5 py-1">
+              <Text size="caption" weight="semibold" color="onHero">
+                {formatAge(ageMs, t)}
+              </Text>
+            </View>
           )}
-        </View>
-        <View className="h-14 w-14 items-center justify-center rounded-pill bg-onBrandOverlay">
-          <Icon name="download" color="onHero" size={28} />
         </View>
       </HeroCard>
       {isFuture && (

@@ -75,6 +75,7 @@ describe('parseBackup refuses', () => {
   test.each([
     { version: 0 },
     { createdAt: 1e20 },
+    { createdAt: VERSION_1_BACKUP.createdAt / 1000 },
     { entries: null },
     { profiles: [] },
     { settings: { unitPref: 'mgdl', exchangeGrams: 21, activeProfileId: LAYLA.id } },

@@ -1,4 +1,4 @@
-import { custom, literal, object, type ZodMiniType } from 'zod/mini';
+import { custom, gte, literal, object, type ZodMiniType } from 'zod/mini';
 import type { LogEntry, Profile } from '../../database/schema';
 import { favoriteFoodSchema, savedMealSchema, userFoodSchema } from '../foods/record-schemas';
 import {
@@ -25,6 +25,9 @@ const SECTIONS_WITH_IDS = [
   'favoriteFoods',
 ] as const;
 
+/** Refuses times converted to seconds, which would date every dose in 1970. */
+const MIN_CREATED_AT_MS = Date.UTC(1971, 0);
+
 // Records are parsed one at a time, so that validation stops at the first invalid one.
 const sectionSchema = custom<unknown[]>(Array.isArray);
 
@@ -33,7 +36,7 @@ const entryTimeSchema = object({ takenAt: timeSchema });
 const structureSchema = object({
   format: literal(BACKUP_FORMAT),
   version: literal(BACKUP_VERSION),
-  createdAt: timeSchema,
+  createdAt: timeSchema.check(gte(MIN_CREATED_AT_MS)),
   settings: settingsSchema,
   profiles: sectionSchema,
   entries: sectionSchema,

@@ -79,7 +79,7 @@ describe('the preview', () => {
   });
 
   test.each([
-    { message: 'This backup is incomplete', text: createBackupText().slice(0, 200) },
+    { message: 'This backup is incomplete or damaged', text: createBackupText().slice(0, 200) },
     { message: 'This is not a Miqdar backup', text: 'Date,Glucose' },
     { message: 'This backup needs a newer Miqdar', text: createBackupText({ version: 2 }) },
     { message: 'A Miqdar backup is at most 50 MB.', text: '', sizeBytes: 50_000_001 },

@@ -36,16 +36,16 @@ export function ContentsCard(): ReactNode {
       <View aria-busy={counts.status === 'loading'} className="flex-row flex-wrap gap-y-2.5">
         {SECTION_NAMES.map((name) => (
           <View key={name} accessible className="w-[33%] items-start pe-1">
+            <Text size="caption" color="onHeroSecondary">
+              {t(`backup.sections.${name}`)}
+            </Text>
             {counts.status === 'success' ? (
               <Text size="heading" weight="semibold" color="onHero" isMono>
                 {counts.data[name]}
               </Text>
             ) : (
-              <View className="my-1 h-5 w-10 rounded-checkbox bg-onBrandOverlay" />
+              <View className="my-[3px] h-5 w-10 rounded-checkbox bg-onBrandOverlay" />
             )}
-            <Text size="caption" color="onHeroSecondary">
-              {t(`backup.sections.${name}`)}
-            </Text>
           </View>
         ))}
       </View>

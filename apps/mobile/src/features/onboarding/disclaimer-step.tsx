@@ -63,7 +63,7 @@ export function DisclaimerStep({ onBack, onAccept, onRestore }: DisclaimerStepPr
       onBack={onBack}
       footer={footer}
     >
-      <Illustration icon="shield" />
+      <Illustration icon="shield" size={96} />
       <ListGroup>
         {STATEMENTS.map(({ name, icon, tone }) => (
           <ListRow

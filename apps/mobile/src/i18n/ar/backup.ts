@@ -115,8 +115,8 @@ export const backup: ArabicCatalog<typeof english> = {
       description: 'يُرجى اختيار الملف كما حفظه مقدار، واسمه يبدأ بـ %{filePrefix}.',
     },
     truncated: {
-      title: 'النسخة غير مكتملة',
-      description: 'وصل الملف ناقصًا أو تالفًا. يُرجى تنزيله أو إرساله من جديد.',
+      title: 'النسخة ناقصة أو تالفة',
+      description: 'وصل الملف ناقصًا أو جرى تعديله. يُرجى تنزيل الملف الأصلي أو إرساله من جديد.',
     },
     newerVersion: {
       title: 'النسخة تحتاج إلى إصدار أحدث',

@@ -4,7 +4,7 @@ export const backup = {
     profiles: 'People',
     entries: 'Log entries',
     userFoods: 'My foods',
-    savedMeals: 'Saved meals',
+    savedMeals: 'Meals',
     favoriteFoods: 'Favourites',
     bookmarks: 'Bookmarks',
   },
@@ -33,7 +33,7 @@ export const backup = {
   restore: {
     title: 'Restore',
     action: 'Restore from a backup',
-    description: 'See what it adds before anything changes',
+    description: 'Preview what it adds first',
     reading: 'Checking the file',
     writing: 'Restoring',
     confirm: 'Restore',
@@ -89,7 +89,7 @@ export const backup = {
       'Before the next dose, check that these are still the factors your doctor gave you.',
     dosesTitle: 'Any insulin given in the last few hours?',
     dosesDescription:
-      'The backup has no dose after %{time}. Log any that is missing, so it counts as active insulin.',
+      'The backup has no dose after %{time}. Add any that the log lacks, so it counts as active insulin.',
   },
   problems: {
     tooLarge: {
@@ -101,8 +101,8 @@ export const backup = {
       description: 'Choose the file whose name starts with %{filePrefix}, as Miqdar saved it.',
     },
     truncated: {
-      title: 'This backup is incomplete',
-      description: 'The file was cut short or damaged. Download or send it again.',
+      title: 'This backup is incomplete or damaged',
+      description: 'The file was cut short or edited. Download or send the original again.',
     },
     newerVersion: {
       title: 'This backup needs a newer Miqdar',
