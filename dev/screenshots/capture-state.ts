@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { PHONE_VIEWPORT } from '../../test/browser/support/app-page';
 
-const SETTLE_DURATION_MS = 350;
+const RESIZE_DURATION_MS = 700;
+const THEME_CHANGE_DURATION_MS = 200;
 const THEMES = ['light', 'dark'] as const;
 
 // The default viewport comes last, so that the scenario continues in it.
@@ -27,9 +28,10 @@ export async function captureState(
   for (const { viewport, insets } of PHONES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RESIZE_DURATION_MS);
     for (const theme of THEMES) {
       await page.emulateMedia({ colorScheme: theme });
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
       const path = join(outputDirectory, `${stateName}-${theme}-${viewport.width}.png`);
       await page.screenshot({ path });
       screenshots.push({ stateName, theme, width: viewport.width, path });
