@@ -1,4 +1,4 @@
-import type { Food } from '@miqdar/food-catalog';
+import { FOOD_CATEGORIES, type Food } from '@miqdar/food-catalog';
 import type { Page } from 'playwright-core';
 import { getLocalizedName } from '../../../apps/mobile/src/data/foods/localized-name';
 import type { Language } from '../../../apps/mobile/src/i18n/language';
@@ -153,7 +153,9 @@ const captureUserFoods: Scenario = async (context) => {
   await capture('categories');
   await pressText(t('foods.search.allCategories'));
   await capture('category-menu');
-  await page.getByRole('dialog').getByText(t('foods.search.allCategories')).click();
+  await page.getByRole('dialog').getByText(getLocalizedName(FOOD_CATEGORIES[1], language)).click();
+  await capture('category');
+  await press('foods.search.allCategories');
   await pressText(t('foods.sources.title'));
   await capture('sources');
   await press('common.back');
@@ -169,6 +171,7 @@ const captureUserFoods: Scenario = async (context) => {
     await press('foods.recipe.addIngredient');
     await openFood(ingredient);
     await fill('foods.detail.portion', '3');
+    if (ingredient === RAW_RICE) await capture('ingredient');
     await press('foods.recipe.addToRecipe');
   }
   await fill('foods.recipe.servingCount', '8');
@@ -192,6 +195,9 @@ const captureUserFoods: Scenario = async (context) => {
   await capture('user-foods');
   await page.getByRole('checkbox', { name: t('foods.search.favorites') }).click();
   await capture('no-favorites');
+  await press('foods.search.clearFilters');
+  await pressText(TEXTS[language].snack);
+  await capture('user-food-detail');
 };
 
 export const runScenario: Scenario = async (context) => {

@@ -28,7 +28,7 @@ describe('describePortion', () => {
   test('gives the multiplier and the total weight', () => {
     const text = describePortion(RICE, { kind: 'servings', multiplier: 2 }, translators.ar);
 
-    expect(text).toBe('2 × كوب · 316\u00a0غ');
+    expect(text).toBe('2 × كوب = 316\u00a0غ');
   });
 });
 

@@ -54,7 +54,7 @@ export function describeServingAndCountry(food: Food, translator: Translator): s
     : serving;
 }
 
-/** For example "2 × 1 cup · 316 g", or "150 g" for a weighed portion. */
+/** For example "2 × 1 cup = 316 g", or "150 g" for a weighed portion. */
 export function describePortion(
   food: DescribedFood,
   portion: Portion,
@@ -64,8 +64,11 @@ export function describePortion(
   const measureName = getMeasureName(food, translator);
   if (portion.kind === 'weight' || measureName === null) return weight;
 
-  const measure = portion.multiplier === 1 ? measureName : `${portion.multiplier} × ${measureName}`;
-  return canWeighFood(food) ? measure + SEPARATOR + weight : measure;
+  const [measure, separator] =
+    portion.multiplier === 1
+      ? [measureName, SEPARATOR]
+      : [`${portion.multiplier} × ${measureName}`, ' = '];
+  return canWeighFood(food) ? measure + separator + weight : measure;
 }
 
 export function describeSource(food: LibraryFood, { language, t }: Translator): string {

@@ -46,6 +46,7 @@ export const foods: ArabicCatalog<typeof english> = {
     measure: 'طريقة القياس',
     byWeight: 'بالوزن',
     portion: 'عدد الحصص',
+    portionWeight: 'الوزن %{weight}',
     weight: 'الوزن بالغرام',
     weightHint: 'دون قشر أو نوى أو عظم',
     decrease: 'إنقاص',

@@ -36,6 +36,7 @@ export const foods = {
     measure: 'Measure',
     byWeight: 'By weight',
     portion: 'Portion',
+    portionWeight: 'Weighs %{weight}',
     weight: 'Weight in grams',
     weightHint: 'Without peel, pit or bone',
     decrease: 'Less',

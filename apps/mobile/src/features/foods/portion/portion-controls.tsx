@@ -16,7 +16,9 @@ export function PortionControls({ food, input }: PortionControlsProps): ReactNod
   const isWeight = input.kind === 'weight';
   const label = t(isWeight ? 'foods.detail.weight' : 'foods.detail.portion');
   const weight =
-    input.portion && canWeighFood(food) ? formatPortionWeight(food, input.portion, t) : null;
+    input.portion && canWeighFood(food)
+      ? t('foods.detail.portionWeight', { weight: formatPortionWeight(food, input.portion, t) })
+      : null;
   const caption = isWeight ? t('foods.detail.weightHint') : weight;
   const error = isTyping ? undefined : input.error;
 
