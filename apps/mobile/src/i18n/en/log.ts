@@ -74,7 +74,7 @@ export const log = {
     },
     errors: {
       empty: 'Enter at least one of glucose, carbs or insulin.',
-      notSaved: 'Not saved yet. Check the fields marked in red.',
+      notSaved: 'Not saved yet. Check: %{field}',
       insulinKind: 'Choose rapid or basal for this insulin.',
       futureTime: 'This time is in the future. Check the date and the time.',
       noteTooLong: 'A note can have up to %{max} characters. This one has %{length}.',

@@ -9,6 +9,13 @@ import { DateTimeField, ToastProvider } from '../../ui';
 import { ServicesContext } from '../services-context';
 import { deviceDateTimePicker } from './date-time-picker';
 
+// On Android the library requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const PICKED_DATE = new Date('2027-01-10T08:00:00+02:00');
 const PICKER_EVENT = { nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: 120 } };
 
@@ -26,7 +33,7 @@ async function pickOnIos(buttonName: ButtonName): Promise<void> {
 
 async function pickOnAndroid(buttonName: ButtonName): Promise<void> {
   jest
-    .spyOn(DateTimePickerAndroid, 'open')
+    .mocked(DateTimePickerAndroid.open)
     .mockImplementation(({ onValueChange, onDismiss }) =>
       buttonName === 'Done' ? onValueChange?.(PICKER_EVENT, PICKED_DATE) : onDismiss?.(),
     );

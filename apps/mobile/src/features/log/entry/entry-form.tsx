@@ -9,12 +9,12 @@ import {
   navigateBack,
   Screen,
   ScreenBody,
-  Text,
   useDiscardGuard,
 } from '../../../ui';
 import { DeleteEntryButton } from './delete-entry-button';
 import { DetailsSection } from './details-section';
 import { DoseSection } from './dose-section';
+import { InvalidFieldNotice } from './invalid-field-notice';
 import { ReadingSection } from './reading-section';
 import { TimeFields } from './time-fields';
 import { useEntryForm } from './use-entry-form';
@@ -39,15 +39,10 @@ export function EntryForm({ entry }: { entry: LogEntry | null }): ReactNode {
       {entry && <DeleteEntryButton entry={entry} nowMs={nowMs} disableGuard={disableGuard} />}
     </>
   );
-  // The keyboard can hide a field's own error, so the footer also says that nothing was saved.
   const footer = (
     <>
       {submission.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      {Object.keys(form.errors).length > 0 && (
-        <Text size="label" weight="semibold" color="low" isCentered>
-          {t('log.entry.errors.notSaved')}
-        </Text>
-      )}
+      <InvalidFieldNotice errors={form.errors} />
       {hasLowAction && (
         <Button
           icon="lowGlucose"

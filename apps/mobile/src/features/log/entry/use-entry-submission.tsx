@@ -77,7 +77,7 @@ export function useEntrySubmission(options: SubmissionOptions): EntrySubmission 
   async function writeAndClose(fields: EntryFields): Promise<void> {
     await writeEntry(fields);
     const hasUnseenAlert = alert.isTyping && (alert.isLow || alert.warning !== null);
-    if (hasUnseenAlert && alert.isCurrent) {
+    if (hasUnseenAlert) {
       setIsAlertOpen(true);
     } else {
       navigateBack();
