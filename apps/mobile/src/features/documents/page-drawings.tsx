@@ -53,12 +53,12 @@ export function SummaryDrawing(): ReactNode {
       <Rect x={8} y={86} width={89} height={20} fill={COLORS.inRangeContainer} />
       <Strokes path="M8 71h89M8 115h89" color={COLORS.border} width={0.8} />
       <Strokes
-        path="M15 97h0M29 101h0M32 91h0M36 97h0M47 94h0M53 101h0M55 89h0M61 96h0M73 91h0M77 100h0M84 94h0M91 99h0"
+        path="M15 97h.1M29 101h.1M32 91h.1M36 97h.1M47 94h.1M53 101h.1M55 89h.1M61 96h.1M73 91h.1M77 100h.1M84 94h.1M91 99h.1"
         color={COLORS.inRange}
         width={3}
       />
-      <Strokes path="M38 81h0M58 76h0M80 82h0" color={COLORS.high} width={3} />
-      <Strokes path="M66 110h0" color={COLORS.low} width={3} />
+      <Strokes path="M38 81h.1M58 76h.1M80 82h.1" color={COLORS.high} width={3} />
+      <Strokes path="M66 110h.1" color={COLORS.low} width={3} />
       <Rect x={8} y={121} width={89} height={6} fill={COLORS.primaryContainer} />
       <Strokes
         path={createGridPath({

@@ -34,7 +34,7 @@ export const CARE_SHEET_TEMPLATE = `
         <tbody>
           {{#rows}}
           <tr class="{{#isLow}}low-row{{/isLow}}{{#needsKetoneCheck}}ketones{{/needsKetoneCheck}}">
-            <th>{{range}}{{#needsKetoneCheck}}<small>${KETONE_MARK}</small>{{/needsKetoneCheck}}</th>
+            <th>{{range}}{{#rangeUnit}} {{.}}{{/rangeUnit}}{{#needsKetoneCheck}}<small>${KETONE_MARK}</small>{{/needsKetoneCheck}}</th>
             {{#cells}}<td><b>{{amount}}</b> {{word}}</td>{{/cells}}
             {{#instruction}}<td class="instruction" colspan="{{columnCount}}">{{.}}</td>{{/instruction}}
           </tr>
@@ -91,7 +91,7 @@ tbody tr:nth-child(even) { background: ${PRINT_COLORS.background}; }
 tbody tr.low-row { background: ${PRINT_COLORS.lowContainer}; color: ${PRINT_COLORS.veryLow}; }
 tbody tr.ketones, mark { background: ${PRINT_COLORS.highContainer}; color: inherit; }
 .range { width: 125px; }
-.columns-1 tbody th, .columns-1 td { height: 31px; }
+.columns-1 tbody th, .columns-1 td { height: 29px; }
 .columns-3 .tables, .columns-4 .tables { gap: 20px; }
 .columns-3 .range, .columns-4 .range { width: 90px; }
 .columns-3 tbody th, .columns-4 tbody th { font-size: 15px; }

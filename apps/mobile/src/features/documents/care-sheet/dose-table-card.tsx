@@ -61,15 +61,16 @@ function DoseRow({ row, isFirst }: DoseRowProps): ReactNode {
       accessible
       className={clsx('min-h-9 flex-row items-center py-1', !isFirst && 'border-t border-border')}
     >
-      <Text
-        size="label"
-        color={color}
-        isMono={row.instruction === null}
-        isCentered
-        className="w-[34%]"
-      >
-        {row.range}
-      </Text>
+      <View className="w-[34%] flex-row flex-wrap items-baseline justify-center gap-x-1">
+        <Text size="label" color={color} isMono={row.instruction === null}>
+          {row.range}
+        </Text>
+        {row.rangeUnit !== undefined && (
+          <Text size="caption" color="textSecondary">
+            {row.rangeUnit}
+          </Text>
+        )}
+      </View>
       {row.cells.map(({ amount, word }, index) => (
         <View key={index} className={clsx('flex-1', cellClassName)}>
           {amount !== '' && (

@@ -19,6 +19,8 @@ export type DoseCellView = { amount: string; word: string };
 
 export type DoseRowView = {
   range: string;
+  /** Marks a range of carbs, so that nobody looks up a glucose reading in that table. */
+  rangeUnit?: string;
   cells: DoseCellView[];
   /** Replaces the cells in a row that lists no dose. */
   instruction: string | null;
@@ -101,7 +103,10 @@ function createCarbTable(
     unit: t('careSheet.carbs.unit'),
     columns: createColumnViews(columns, context),
     rows: [
-      ...carbRows.map((row) => createDoseRow(row, String, t)),
+      ...carbRows.map((row) => ({
+        ...createDoseRow(row, String, t),
+        rangeUnit: t('quantity.gramsSymbol'),
+      })),
       createLastRow(carbRows, String, t),
     ],
   };

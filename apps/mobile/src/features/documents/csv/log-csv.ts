@@ -26,42 +26,42 @@ export function formatCsvHeader({ t, unit }: DocumentContext): string {
     t('log.entry.context'),
     t('log.columns.note'),
   ];
-  return Papa.BYTE_ORDER_MARK + formatLines([columnNames]);
+  return Papa.BYTE_ORDER_MARK + formatLine(columnNames.map(formatTextField));
 }
 
 export function formatCsvRows(
   entries: readonly ExportedEntry[],
   { t, unit, profile }: DocumentContext,
 ): string {
-  const name = escapeFormulas(profile.name);
-  const contextNames = new Map(
-    LOG_CONTEXTS.map((context) => [context, t(`log.contexts.${context}`)]),
+  const nameField = formatTextField(profile.name);
+  const contextFields = new Map(
+    LOG_CONTEXTS.map((context) => [context, formatTextField(t(`log.contexts.${context}`))]),
   );
 
-  return formatLines(
-    entries.map((entry) => {
-      const date = new Date(entry.takenAt);
-      return [
-        name,
-        formatIsoDate(date),
-        formatClockTime(date),
-        formatUtcOffset(date),
-        entry.glucoseMgdl === null ? null : formatGlucose(entry.glucoseMgdl, unit),
-        entry.meterLimit,
-        entry.carbsG,
-        entry.insulinKind === 'rapid' ? entry.insulinUnits : null,
-        entry.insulinKind === 'basal' ? entry.insulinUnits : null,
-        contextNames.get(entry.context),
-        escapeFormulas(entry.note),
-      ];
-    }),
-  );
+  const lines = entries.map((entry) => {
+    const date = new Date(entry.takenAt);
+    return formatLine([
+      nameField,
+      formatIsoDate(date),
+      formatClockTime(date),
+      formatUtcOffset(date),
+      entry.glucoseMgdl === null ? null : formatGlucose(entry.glucoseMgdl, unit),
+      entry.meterLimit,
+      entry.carbsG,
+      entry.insulinKind === 'rapid' ? entry.insulinUnits : null,
+      entry.insulinKind === 'basal' ? entry.insulinUnits : null,
+      contextFields.get(entry.context),
+      entry.note === '' ? null : formatTextField(entry.note),
+    ]);
+  });
+  return lines.join('');
 }
 
-function formatLines(rows: unknown[][]): string {
-  return Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
+function formatLine(fields: (string | number | null | undefined)[]): string {
+  return fields.join(',') + LINE_END;
 }
 
-function escapeFormulas(text: string): string {
-  return text.replace(FORMULA_START_PATTERN, "$1'");
+/** Only text takes the slow quoting step, since dates and numbers never need quotes. */
+function formatTextField(text: string): string {
+  return Papa.unparse([[text.replace(FORMULA_START_PATTERN, "$1'")]]);
 }

@@ -17,9 +17,10 @@ import { CONTENT_WIDTH_PX } from '../print-document';
 import { filterEntriesInSlot, TIME_SLOTS } from './report-days';
 import { getTargetRange } from './report-text';
 
-export const CHART_HEIGHT_PX = 330;
+const CHART_HEIGHT_PX = { min: 200, max: 440 };
+const FACTOR_ROW_HEIGHT_PX = 24;
 
-const PLOT = { start: 36, end: CONTENT_WIDTH_PX - 16, top: 8, bottom: CHART_HEIGHT_PX - 22 };
+const PLOT = { start: 36, end: CONTENT_WIDTH_PX - 16, top: 8, bottomMargin: 22 };
 const HOUR_TICKS = [0, 3, 6, 9, 12, 15, 18, 21, 24];
 
 /** Grid lines above the highest target range, in the displayed unit. */
@@ -46,6 +47,7 @@ const CLASS_MARKERS: Record<GlucoseClass, string> = {
 type Point = { x: number; y: number };
 
 export type ChartView = {
+  height: number;
   plot: { left: number; width: number; top: number; bottom: number };
   band: { y: number; height: number };
   valueTicks: (Point & { label: string })[];
@@ -60,20 +62,25 @@ export function createChartView(
   context: DocumentContext,
 ): ChartView {
   const { profile, unit, isRtl } = context;
+  // The chart shrinks for each ratio period, so that the factors stay on the first page.
+  const periodRowsHeight = profile.ratioPeriods.length * FACTOR_ROW_HEIGHT_PX;
+  const height = Math.max(CHART_HEIGHT_PX.min, CHART_HEIGHT_PX.max - periodRowsHeight);
+  const bottom = height - PLOT.bottomMargin;
   const upperTicksMgdl = getUpperTicksMgdl(entries, unit);
   const topMgdl = Math.max(...upperTicksMgdl);
   const mirrorX = (x: number): number => (isRtl ? CONTENT_WIDTH_PX - x : x);
   const getX = (hour: number): number =>
     Math.round(mirrorX(PLOT.start + ((PLOT.end - PLOT.start) * hour) / 24));
   const getY = (valueMgdl: number): number =>
-    Math.round(PLOT.bottom - ((PLOT.bottom - PLOT.top) * valueMgdl) / topMgdl);
+    Math.round(bottom - ((bottom - PLOT.top) * valueMgdl) / topMgdl);
 
   return {
+    height,
     plot: {
       left: Math.min(getX(0), getX(24)),
       width: PLOT.end - PLOT.start,
       top: PLOT.top,
-      bottom: PLOT.bottom,
+      bottom,
     },
     band: {
       y: getY(profile.targetHigh),

@@ -44,7 +44,8 @@ thead small { display: block; }
 .marker.high, .marker.veryHigh { fill: none; stroke: var(--color); }
 .median { stroke: ${PRINT_COLORS.text}; stroke-width: 2.2; }
 
-.chart .median-label { font-weight: 700; }
+.median-label { font-weight: 700; }
+.median-label rect { fill: ${PRINT_COLORS.surface}; stroke: ${PRINT_COLORS.text}; }
 
 .settings { display: flex; justify-content: space-between; margin-bottom: 7px; }
 .settings b { display: block; font-size: 13px; }

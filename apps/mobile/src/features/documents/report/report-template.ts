@@ -1,5 +1,5 @@
 import { CONTENT_WIDTH_PX } from '../print-document';
-import { CHART_HEIGHT_PX, MARKER_PATHS } from './hourly-chart';
+import { MARKER_PATHS } from './hourly-chart';
 import { MISSING_VALUE } from './report-text';
 
 const READING =
@@ -40,13 +40,15 @@ const CHART = `
     <svg><path class="median" d="M1 6h14"/></svg>{{labels.median}}
     <svg><rect class="band" x="1" y="1" width="14" height="10"/></svg>{{labels.targetRange}}
   </small></h2>
-  <svg class="chart" width="${CONTENT_WIDTH_PX}" height="${CHART_HEIGHT_PX}" role="img" aria-label="{{labels.byHour}}">
+  <svg class="chart" width="${CONTENT_WIDTH_PX}" height="{{height}}" role="img" aria-label="{{labels.byHour}}">
     <rect class="band" x="{{plot.left}}" y="{{band.y}}" width="{{plot.width}}" height="{{band.height}}"/>
     {{#valueTicks}}<path class="grid" d="M{{plot.left}} {{y}}h{{plot.width}}"/><text x="{{x}}" y="{{y}}" dy="4">{{label}}</text>{{/valueTicks}}
     {{#hourTicks}}<path class="grid" d="M{{x}} {{plot.top}}V{{plot.bottom}}"/><text x="{{x}}" y="{{plot.bottom}}" dy="16">{{label}}</text>{{/hourTicks}}
     <path class="axis" d="M{{plot.left}} {{plot.bottom}}h{{plot.width}}"/>
     {{#markers}}<path class="marker {{glucoseClass}}" d="M{{x}} {{y}}{{path}}"/>{{/markers}}
-    {{#medians}}<path class="median" d="M{{startX}} {{y}}H{{endX}}"/><text class="median-label" x="{{labelX}}" y="{{y}}" dy="-4">{{label}}</text>{{/medians}}
+    {{#medians}}<path class="median" d="M{{startX}} {{y}}H{{endX}}"/>
+      <g class="median-label" transform="translate({{labelX}} {{y}})"><rect x="-14" y="-8" width="28" height="16" rx="4"/><text y="4">{{label}}</text></g>
+    {{/medians}}
   </svg>
 </section>
 {{/chart}}`;
