@@ -2,8 +2,10 @@ import type { Services, Unsubscribe } from '../services/services';
 import type { AppStore } from './create-store';
 import { startFeedSync } from './feed-sync';
 import { startOutboxSender } from './outbox-sender';
+import { startSentMealCheck } from './sent-meal-check';
 
 const BACKGROUND_TASKS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
+  startSentMealCheck,
   startFeedSync,
   startOutboxSender,
 ];

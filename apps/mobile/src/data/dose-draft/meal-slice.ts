@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { FoodItem } from '../../database/schema';
 import { storedDataLoaded } from '../session/actions';
-import { settingsChanged } from '../settings/slice';
-import { carbsTyped, resultSaved } from './slice';
+import { carbsTyped, isDraftResetAction, resultSaved } from './slice';
 
 export type Meal = {
   items: FoodItem[];
@@ -34,14 +33,14 @@ export const mealSlice = createSlice({
       .addCase(carbsTyped, (state) => {
         state.note = '';
       })
-      .addCase(settingsChanged, (state, { payload }) => {
-        if (payload.unitPref !== undefined) state.note = '';
-      })
       // A meal that had to wait for a low or a correction has not been eaten yet.
       .addCase(resultSaved, (state, { payload: tab }) =>
         tab === 'meal' ? initialState : { ...state, note: '' },
       )
-      .addCase(storedDataLoaded, () => initialState);
+      .addCase(storedDataLoaded, () => initialState)
+      .addMatcher(isDraftResetAction, (state) => {
+        state.note = '';
+      });
   },
   selectors: {
     selectMealItems: (state) => state.items,
