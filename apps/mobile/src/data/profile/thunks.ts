@@ -41,11 +41,12 @@ export function addProfile(name: string): AppThunk {
 
 /** Deletes a person with their log, and makes the first remaining person active. */
 export function removeProfile(profileId: string): AppThunk {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { database, files }) => {
     const nextProfile = selectProfiles(getState()).find(({ id }) => id !== profileId);
     if (nextProfile === undefined) {
       throw new Error(`profileId must not name the only profile, received ${profileId}`);
     }
+    await files.deleteAllFiles();
     await database.transaction(async (transaction) => {
       await updateSettings(transaction, { activeProfileId: nextProfile.id });
       await deleteProfile(transaction, profileId);
