@@ -3,6 +3,7 @@ import { getDayRange } from '../../data/log/local-days';
 
 /** A number counts local days, of which the last is today. */
 export const REPORT_PERIODS = [14, 30, 90] as const;
+export const CSV_PERIODS = ['all', 30, 90] as const;
 export const EXPORT_PERIODS = ['all', ...REPORT_PERIODS] as const;
 
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];

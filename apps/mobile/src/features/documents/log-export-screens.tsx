@@ -16,7 +16,7 @@ import {
   SkeletonList,
 } from '../../ui';
 import { createLogCsv, createReport } from './create-files';
-import { EXPORT_PERIODS, REPORT_PERIODS, type ExportPeriod } from './export-periods';
+import { CSV_PERIODS, REPORT_PERIODS, type ExportPeriod } from './export-periods';
 import { FileContentsCard, PrivacyNote } from './file-contents';
 import { LanguageField } from './language-field';
 import { MissingNameBanner } from './missing-name-banner';
@@ -43,7 +43,7 @@ export function CsvScreen(): ReactNode {
   return (
     <LogExportScreen
       kind="csv"
-      periods={EXPORT_PERIODS}
+      periods={CSV_PERIODS}
       shareLabel={t('documents.shareCsv')}
       createFile={createLogCsv}
     />

@@ -5,7 +5,7 @@ import { removeProfile } from '../../data/profile/thunks';
 import type { Profile } from '../../database/schema';
 import { isolateText, useTranslation } from '../../i18n';
 import { Button, ConfirmDialog, ListGroup, ListRow, navigateBack } from '../../ui';
-import { NameSheet } from './name-sheet';
+import { NameSheet } from '../../components/name-sheet';
 
 export function PersonSection({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'zod/mini';
-import { useAppDispatch, useAppSelector } from '../../data/hooks';
-import { selectProfiles } from '../../data/profile/selectors';
-import { saveProfile } from '../../data/profile/thunks';
-import type { Profile } from '../../database/schema';
-import { useTranslation } from '../../i18n';
-import { FormSheet, TextField, useFormField } from '../../ui';
-import { createNameSchema } from '../../data/profile/name-schema';
+import { useAppDispatch, useAppSelector } from '../data/hooks';
+import { selectProfiles } from '../data/profile/selectors';
+import { saveProfile } from '../data/profile/thunks';
+import type { Profile } from '../database/schema';
+import { useTranslation } from '../i18n';
+import { FormSheet, TextField, useFormField } from '../ui';
+import { createNameSchema } from '../data/profile/name-schema';
 
 export function NameSheet({
   profile,
