@@ -57,7 +57,14 @@ function NameField({ person, index, control }: FormProps): ReactNode {
   const label = t(
     person.kind === 'added' ? 'backup.preview.backupName' : 'backup.preview.storedName',
   );
-  return <TextField label={label} autoCapitalize="words" {...nameField} />;
+  return (
+    <TextField
+      label={label}
+      hint={t('backup.preview.nameHint')}
+      autoCapitalize="words"
+      {...nameField}
+    />
+  );
 }
 
 function describePerson(person: PersonPlan, t: Translate): string {

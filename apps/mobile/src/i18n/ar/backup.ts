@@ -81,6 +81,7 @@ export const backup: ArabicCatalog<typeof english> = {
     skippedEntries: 'تسجيلات لن تُستعاد لأنها في سجل شخص آخر هنا: %{skippedCount}',
     sharedTitle: 'الأطعمة والمقالات',
     mergeNote: 'لن يُحذف شيء، وما حُذف بعد إنشاء هذه النسخة سيعود.',
+    nameHint: 'اسم مختلف لكل شخص يوضّح لمن تُحسب الجرعة.',
     backupName: 'اسم الشخص الذي في النسخة',
     storedName: 'اسم الشخص الذي في هذا الهاتف',
   },

@@ -66,6 +66,7 @@ export const backup = {
     skippedEntries: "Entries left out, as they are in another person's log here: %{skippedCount}",
     sharedTitle: 'Foods and articles',
     mergeNote: 'Nothing is deleted. Anything you deleted after this backup was made comes back.',
+    nameHint: 'A name of their own shows whose dose is on screen.',
     backupName: 'Name for the person in the backup',
     storedName: 'Name for the person on this phone',
   },
