@@ -49,7 +49,9 @@ async function fakeInboxRoutes(app: FastifyInstance, options: StubApiOptions): P
       if (scheduledServerIds.has(serverId)) continue;
       scheduledServerIds.add(serverId);
       const reply = SAMPLE_REPLIES[ARABIC_LETTER.test(body) ? 'ar' : 'en'];
-      setTimeout(() => inbox.setReply(serverId, reply), options.replyDelayMs).unref();
+      void delay(options.replyDelayMs, null, { ref: false }).then(() =>
+        inbox.setReply(serverId, reply),
+      );
     }
   }
 

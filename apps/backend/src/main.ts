@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { setTimeout } from 'node:timers';
 import { createApp } from './app';
 import { loadConfig } from './config';
@@ -11,7 +12,9 @@ runMain(async () => {
 
   onShutdownSignal(async () => {
     // A paused video keeps its response open indefinitely.
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    void delay(SHUTDOWN_TIMEOUT_MS, null, { ref: false }).then(() =>
+      app.server.closeAllConnections(),
+    );
     await app.close();
     app.log.info('Server closed');
   });

@@ -40,9 +40,11 @@ export function TargetsSheet({
     }),
   );
   const form = useForm({
-    defaultValues: Object.fromEntries(
-      TARGET_NAMES.map((name) => [name, formatQuantity(name, profile[name], unit)]),
-    ),
+    defaultValues: {
+      targetLow: formatQuantity('targetLow', profile.targetLow, unit),
+      targetDefault: formatQuantity('targetDefault', profile.targetDefault, unit),
+      targetHigh: formatQuantity('targetHigh', profile.targetHigh, unit),
+    },
     resolver: zodResolver(schema),
   });
 
