@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { LOG_CONTEXTS } from '../../../database/schema';
 import { useTranslation } from '../../../i18n';
-import { Card, Field, Select, TextField, useFormField } from '../../../ui';
+import { Card, Field, TextField, useFormField } from '../../../ui';
+import { Select } from '../../../ui/select';
 import type { EntryFormState } from './use-entry-form';
 
 export function DetailsSection({ form }: { form: EntryFormState }): ReactNode {

@@ -12,6 +12,9 @@ import { describeQuantities, MISSING_VALUE } from '../log-text';
 import { ReadingBadge } from '../reading-badge';
 import { TableColumns } from './table-columns';
 
+/** A longer amount is set smaller, so that carbs and insulin never read as one number. */
+const FULL_SIZE_MAX_LENGTH = 4;
+
 /** A screen reader has no column titles here, so each cell's label names its quantity. */
 export function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
   const { t, language } = useTranslation();
@@ -71,17 +74,17 @@ function LabelledCell({ label, children }: LabelledCellProps): ReactNode {
 }
 
 function Amount({ value }: { value: number | null }): ReactNode {
+  const text = value === null ? MISSING_VALUE : String(roundToDecimals(value, 2));
   return (
     <View className="min-h-7 justify-center">
-      {value === null ? (
-        <Text isMono color="textSecondary">
-          {MISSING_VALUE}
-        </Text>
-      ) : (
-        <Text isMono weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="pe-1">
-          {roundToDecimals(value, 2)}
-        </Text>
-      )}
+      <Text
+        isMono
+        size={text.length > FULL_SIZE_MAX_LENGTH ? 'caption' : 'body'}
+        weight={value === null ? 'regular' : 'semibold'}
+        color={value === null ? 'textSecondary' : 'text'}
+      >
+        {text}
+      </Text>
     </View>
   );
 }
