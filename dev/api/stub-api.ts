@@ -1,5 +1,4 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { setTimeout } from 'node:timers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { mediaRoutes } from '../../apps/backend/src/feed/media-routes';
 import { resolveMediaUrl } from '../../apps/backend/src/feed/media-url';

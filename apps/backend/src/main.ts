@@ -1,5 +1,4 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { setTimeout } from 'node:timers';
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { onShutdownSignal, runMain } from './process';
