@@ -1,10 +1,6 @@
-import {
-  messageStatusResponseSchema,
-  submissionResponseSchema,
-  type MessageRequest,
-  type RegistrationRequest,
-} from '@miqdar/api-contract';
+import type { MessageRequest, RegistrationRequest } from '@miqdar/api-contract';
 import type { AxiosInstance, AxiosResponse } from 'axios';
+import { loadApiContract } from './load-api-contract';
 
 export const INBOX_TIMEOUT_MS = 10_000;
 
@@ -42,7 +38,7 @@ export async function fetchReply(
   // The team has erased the message, which is not a fault of the connection.
   if (response.status === 404) return null;
 
-  const { status, reply } = messageStatusResponseSchema.parse(response.data);
+  const { status, reply } = loadApiContract().messageStatusResponseSchema.parse(response.data);
   return status === 'answered' ? reply : null;
 }
 
@@ -50,7 +46,7 @@ function classifyResponse({ status, data, headers }: AxiosResponse<unknown>): Su
   if (status >= 400 && status < 500) return { kind: 'refused' };
 
   // A captive portal responds with 200 and its own page, so success requires a serverId.
-  const parsedBody = submissionResponseSchema.safeParse(data);
+  const parsedBody = loadApiContract().submissionResponseSchema.safeParse(data);
   if (status < 300 && parsedBody.success) {
     return { kind: 'accepted', serverId: parsedBody.data.serverId };
   }

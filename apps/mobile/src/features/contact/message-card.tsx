@@ -5,11 +5,10 @@ import {
   RetryDeliveryButton,
   useDeliveryProgress,
 } from '../../components/delivery-status';
+import { detectLanguage, markDirection } from '../../components/feed/content-language';
 import type { MessageItem } from '../../data/outbox/repository';
-import { formatDate, useTranslation, type Language } from '../../i18n';
+import { formatDate, useTranslation } from '../../i18n';
 import { Badge, Button, Card, Divider, Logo, Text } from '../../ui';
-
-const FIRST_LETTER_PATTERN = /([a-z])|[\u0621-\u064a]/i;
 
 type MessageCardProps = { message: MessageItem; onDelete: (message: MessageItem) => void };
 
@@ -28,9 +27,7 @@ export function MessageCard({ message, onDelete }: MessageCardProps): ReactNode 
           <Badge label={t(`outbox.statuses.${status}`)} {...DELIVERY_STYLES[status]} />
         </View>
       </View>
-      <Text selectable language={detectLanguage(body)}>
-        {body}
-      </Text>
+      <MessageText text={body} />
       {reply === null ? (
         <>
           <Divider />
@@ -69,17 +66,17 @@ function Reply({ text }: { text: string }): ReactNode {
           {t('contact.messages.replyAuthor')}
         </Text>
       </View>
-      <Text selectable language={detectLanguage(text)}>
-        {text}
-      </Text>
+      <MessageText text={text} />
     </View>
   );
 }
 
-/** A question or reply may not be in the app's language, so its first letter sets its direction. */
-function detectLanguage(text: string): Language | undefined {
-  const match = FIRST_LETTER_PATTERN.exec(text);
-  if (match === null) return undefined;
-  const [, latinLetter] = match;
-  return latinLetter === undefined ? 'ar' : 'en';
+/** A question or a reply may be in another language than the app. */
+function MessageText({ text }: { text: string }): ReactNode {
+  const language = detectLanguage(text);
+  return (
+    <Text selectable language={language}>
+      {markDirection(text, language)}
+    </Text>
+  );
 }

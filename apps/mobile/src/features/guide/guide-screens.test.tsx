@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import type { GlucoseUnit } from '@miqdar/clinical';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { advanceTime, launchApp, pressButton } from '../../../../../test/support/launch-app';
@@ -27,10 +28,10 @@ describe('how-to pages', () => {
     }
   });
 
-  test.each([
+  test.each<[GlucoseUnit, string]>([
     ['mgdl', '(192 − 120) ÷ 72 = 1'],
     ['mmol', '(10.7 − 6.7) ÷ 4.0 = 1'],
-  ] as const)('works the dose example in %s', async (unitPref, expectedFormula) => {
+  ])('works the dose example in %s', async (unitPref, expectedFormula) => {
     await launchApp({ url: '/guide', seed: { settings: { unitPref } } });
 
     await pressButton(/step by step/);

@@ -64,7 +64,7 @@ test('queues nothing until consent is ticked', async () => {
 
   await pressButton('Send');
 
-  expect(screen.getByText('Tick the box to send your details')).toBeOnTheScreen();
+  expect(screen.getByText(/Tick the consent box/)).toBeOnTheScreen();
   expect(device.getRows('registrations')).toEqual([]);
 });
 

@@ -23,6 +23,6 @@ export const registration: ArabicCatalog<typeof english> = {
     country: 'يُرجى اختيار الدولة',
     childBirthYear: 'يُرجى إدخال سنة ميلادية من %{min} إلى %{max}',
     phone: 'يُرجى إدخال رقم هاتف كامل. إن كان من دولة أخرى فيبدأ بعلامة + ثم رمزها.',
-    consent: 'تلزم الموافقة لإرسال البيانات',
+    consent: 'يُرجى تحديد مربع الموافقة في آخر النموذج',
   },
 };

@@ -1,12 +1,12 @@
 export const contact = {
   noMedicines: 'We do not prescribe medicines, because that needs an examination.',
-  notForEmergencies: 'This is not for emergencies. Call an ambulance or your doctor.',
+  notForEmergencies: 'This is not for emergencies. In one, call an ambulance or your doctor.',
   childAge: "Child's age (optional)",
   years: 'years',
   question: 'Your question',
   questionPlaceholder: 'What would you like to ask?',
   questionHint: 'At least %{min} characters',
-  privacy: 'Only what you type here is sent. Your log stays on this phone.',
+  privacy: 'Only what you type here is sent, never your log.',
   errors: {
     childAge: 'Enter an age from %{min} to %{max}',
     tooShort: 'Write at least %{min} characters',

@@ -22,7 +22,7 @@ export const guide = {
     reply: 'After 15 minutes, with a finger-stick.',
   },
   factors: {
-    title: 'Your factors',
+    title: 'Dose factors',
     summary: 'What CR, ISF and RF mean',
     enter: {
       title: 'Start in %{factorsTab}',

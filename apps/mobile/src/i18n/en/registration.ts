@@ -1,7 +1,7 @@
 export const registration = {
   title: 'Registration',
   heading: 'Stay in touch with the team',
-  description: 'Optional. Everything in Miqdar works without it.',
+  description: 'Optional. Miqdar works without it.',
   country: 'Country',
   countryPlaceholder: 'Choose',
   relation: 'Who has diabetes?',
@@ -20,6 +20,6 @@ export const registration = {
     country: 'Choose your country',
     childBirthYear: 'Enter a year from %{min} to %{max}',
     phone: 'Enter a full phone number. If it is from another country, start with + and its code.',
-    consent: 'Tick the box to send your details',
+    consent: 'Tick the consent box at the end of the form',
   },
 };

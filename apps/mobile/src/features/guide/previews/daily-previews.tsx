@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeFactor } from '../../../components/factor-text';
 import { GLUCOSE_CLASS_ICONS } from '../../../components/glucose-badge';
+import { getLocalizedName } from '../../../data/foods/localized-name';
 import { useAppSelector } from '../../../data/hooks';
 import { selectExchangeGrams, selectGlucoseUnit } from '../../../data/settings/slice';
 import { useTranslation } from '../../../i18n';
@@ -37,7 +38,7 @@ export function FoodsPreview(): ReactNode {
       </PreviewCard>
       <PreviewRow
         icon="riceBowl"
-        title={language === 'ar' ? food.nameAr : food.nameEn}
+        title={getLocalizedName(food, language)}
         subtitle={language === 'ar' ? food.servingLabelAr : food.servingLabel}
       />
       <View className="flex-row gap-1.5">
