@@ -1,5 +1,6 @@
-import { feedSchema, type Feed } from '@miqdar/api-contract';
+import type { Feed } from '@miqdar/api-contract';
 import type { AxiosInstance } from 'axios';
+import { loadApiContract } from './load-api-contract';
 
 const FEED_TIMEOUT_MS = 10_000;
 
@@ -12,7 +13,7 @@ export async function fetchFeedPage(
     params: { since },
     timeout: FEED_TIMEOUT_MS,
   });
-  const page = feedSchema.parse(response.data);
+  const page = loadApiContract().feedSchema.parse(response.data);
   if (isReplayedPage(page, since)) {
     throw new RangeError(`nextSince must follow since ${since}, received ${page.nextSince}`);
   }

@@ -1,3 +1,4 @@
+// Home imports this file, so it omits ./select, whose dropdown library evaluates all of lodash.
 export * from './badge';
 export * from './banner';
 export * from './button';
@@ -21,8 +22,8 @@ export * from './screen';
 export * from './screen-header';
 export * from './search-field';
 export * from './segmented-control';
-export * from './select';
 export * from './sheet';
+export { SheetHost } from './sheet-host';
 export * from './skeleton';
 export * from './step-list';
 export * from './text';

@@ -3,7 +3,8 @@ import { getArticleCategoryIcon } from '@miqdar/design-tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { Chip, Select } from '../../ui';
+import { Chip } from '../../ui';
+import { Select } from '../../ui/select';
 import type { ArticleList } from './use-article-list';
 
 const ALL_CATEGORIES = '*';

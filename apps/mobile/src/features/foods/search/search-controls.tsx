@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Chip, IconButton, SearchField, Select } from '../../../ui';
+import { Chip, IconButton, SearchField } from '../../../ui';
+import { Select } from '../../../ui/select';
 import { getCategoryOptions } from '../category-options';
 import { ALL_CATEGORIES, type FoodSearch } from './use-food-search';
 

@@ -12,10 +12,10 @@ import {
   navigateBack,
   Screen,
   ScreenBody,
-  Select,
   TextField,
   useFormField,
 } from '../../../ui';
+import { Select } from '../../../ui/select';
 import { CarbsHero } from '../carbs-hero';
 import { getCategoryOptions } from '../category-options';
 import { LibraryGate } from '../library-gate';
