@@ -11,10 +11,10 @@ import { useDraftExpiry } from './use-draft-expiry';
 
 export function CalculatorLayout(): ReactNode {
   const { t } = useTranslation();
-  useDraftExpiry();
 
   return (
     <Screen title={t('common.sections.calculator')} actions={<ProfileNameBadge />}>
+      <DraftExpiry />
       <Tabs
         backBehavior="none"
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
@@ -22,6 +22,12 @@ export function CalculatorLayout(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** Renders on each glucose keystroke, which would otherwise re-render the header and every tab. */
+function DraftExpiry(): ReactNode {
+  useDraftExpiry();
+  return null;
 }
 
 export function CalculatorRedirect(): ReactNode {
