@@ -3,10 +3,10 @@ import monoSemibold from '@expo-google-fonts/ibm-plex-mono/600SemiBold/IBMPlexMo
 import arabicRegular from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf';
 import arabicSemibold from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold/IBMPlexSansArabic_600SemiBold.ttf';
 import arabicBold from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold.ttf';
-import latinRegular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
-import latinSemibold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-import latinBold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
 import { fontFamilies } from '@miqdar/design-tokens';
+import latinRegular from '../../assets/fonts/inter-latin-400.ttf';
+import latinSemibold from '../../assets/fonts/inter-latin-600.ttf';
+import latinBold from '../../assets/fonts/inter-latin-700.ttf';
 
 export const FONT_ASSETS: Record<string, number> = {
   [fontFamilies.arabic.regular]: arabicRegular,
