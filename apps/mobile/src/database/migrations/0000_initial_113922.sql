@@ -22,6 +22,7 @@ CREATE TABLE `profiles` (
 	`carb_ratio` real,
 	`isf` real,
 	`raise_factor` real,
+	`typed_factor_names` text NOT NULL,
 	`target_low` real NOT NULL,
 	`target_default` real NOT NULL,
 	`target_high` real NOT NULL,
