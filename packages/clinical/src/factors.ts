@@ -11,6 +11,8 @@ export type ProfileFactors = {
   carbRatio: number | null;
   isf: number | null;
   raiseFactor: number | null;
+  /** A typed factor stays an override even when it equals its formula's value. */
+  typedFactorNames?: FactorName[];
 };
 
 export type FactorConfirmationReason =
@@ -48,14 +50,16 @@ export function resolveRaiseFactor(factors: Omit<ProfileFactors, 'tdd'>): number
   return carbRatio === null || isf === null ? null : isf / carbRatio;
 }
 
-/** Returns the factors whose stored value differs from the value that their formula gives. */
+/** Returns the factors that were typed, or that differ from the value that their formula gives. */
 export function getOverriddenFactorNames(factors: ProfileFactors): FactorName[] {
   const derived = {
     ...(factors.tdd === null ? { carbRatio: null, isf: null } : calculateFactors(factors.tdd)),
     raiseFactor: resolveRaiseFactor({ ...factors, raiseFactor: null }),
   };
   return FACTOR_NAMES.filter(
-    (name) => factors[name] !== null && !isSameValue(factors[name], derived[name]),
+    (name) =>
+      factors[name] !== null &&
+      (factors.typedFactorNames?.includes(name) || !isSameValue(factors[name], derived[name])),
   );
 }
 

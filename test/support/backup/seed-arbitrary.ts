@@ -1,6 +1,7 @@
 import {
   calculateFactors,
   DOSE_INCREMENTS,
+  FACTOR_NAMES,
   getDisplayLimits,
   getTargetOrderErrors,
   GLUCOSE_UNITS,
@@ -101,6 +102,7 @@ const profile: Arbitrary<Profile> = fc
     id: fc.uuid(),
     name: generateName(NAME_MAX_LENGTH),
     factors,
+    typedFactorNames: fc.subarray([...FACTOR_NAMES]),
     targetLow: generateStoredValue('targetLow'),
     targetDefault: generateStoredValue('targetDefault'),
     targetHigh: generateStoredValue('targetHigh'),
@@ -135,14 +137,12 @@ const reading = fc.oneof(
 );
 
 const insulin = fc.oneof(
-  fc
-    .constantFrom('rapid', 'basal')
-    .chain((insulinKind) =>
-      generateStoredValue(`${insulinKind}Insulin`).map((insulinUnits) => ({
-        insulinUnits,
-        insulinKind,
-      })),
-    ),
+  fc.constantFrom('rapid', 'basal').chain((insulinKind) =>
+    generateStoredValue(`${insulinKind}Insulin`).map((insulinUnits) => ({
+      insulinUnits,
+      insulinKind,
+    })),
+  ),
   fc.constant({ insulinUnits: null, insulinKind: null }),
 );
 

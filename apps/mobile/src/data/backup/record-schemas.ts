@@ -1,5 +1,6 @@
 import {
   DOSE_INCREMENTS,
+  FACTOR_NAMES,
   getTargetOrderErrors,
   GLUCOSE_UNITS,
   isValidStoredValue,
@@ -62,6 +63,7 @@ export const profileSchema: ZodMiniType<Profile> = object({
   carbRatio: nullable(createStoredValueSchema('carbRatio')),
   isf: nullable(createStoredValueSchema('isf')),
   raiseFactor: nullable(createStoredValueSchema('raiseFactor')),
+  typedFactorNames: array(enumeration(FACTOR_NAMES)),
   targetLow: createStoredValueSchema('targetLow'),
   targetDefault: createStoredValueSchema('targetDefault'),
   targetHigh: createStoredValueSchema('targetHigh'),

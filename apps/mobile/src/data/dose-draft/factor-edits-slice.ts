@@ -1,9 +1,9 @@
-import type { ProfileFactors } from '@miqdar/clinical';
+import type { FactorName } from '@miqdar/clinical';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isDraftResetAction } from './slice';
 
 /** The unsaved text of each edited field of the Factors tab. */
-export type FactorEdits = Partial<Record<keyof ProfileFactors, string>>;
+export type FactorEdits = Partial<Record<FactorName | 'tdd', string>>;
 
 const initialState: FactorEdits = {};
 

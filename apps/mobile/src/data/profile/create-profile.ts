@@ -9,6 +9,7 @@ export function createProfile(id: string, nowMs: number): Profile {
     carbRatio: null,
     isf: null,
     raiseFactor: null,
+    typedFactorNames: [],
     targetLow: LIMITS.targetLow.defaultValue,
     targetDefault: LIMITS.targetDefault.defaultValue,
     targetHigh: LIMITS.targetHigh.defaultValue,

@@ -1,4 +1,4 @@
-import type { RatioPeriod } from '@miqdar/clinical';
+import type { FactorName, RatioPeriod } from '@miqdar/clinical';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Applies to the names of people and of ratio periods. */
@@ -16,6 +16,7 @@ export const profiles = sqliteTable('profiles', {
   isf: real(),
   /** Set only by an override; read it through `resolveRaiseFactor`. */
   raiseFactor: real(),
+  typedFactorNames: text({ mode: 'json' }).$type<FactorName[]>().notNull(),
   targetLow: real().notNull(),
   targetDefault: real().notNull(),
   targetHigh: real().notNull(),

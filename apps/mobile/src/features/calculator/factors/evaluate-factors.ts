@@ -1,15 +1,17 @@
 import {
   calculateFactors,
+  FACTOR_NAMES,
   formatQuantity,
   getOverriddenFactorNames,
   parseQuantity,
+  type FactorName,
   type GlucoseUnit,
   type ParsedQuantity,
   type ProfileFactors,
 } from '@miqdar/clinical';
 import type { FactorEdits } from '../../../data/dose-draft/factor-edits-slice';
 
-export type FactorFieldName = keyof ProfileFactors;
+export type FactorFieldName = FactorName | 'tdd';
 
 type FactorInput = { text: string; parsed: ParsedQuantity };
 
@@ -57,6 +59,7 @@ export function evaluateFactors(
       carbRatio: getValue(inputs.carbRatio) ?? derived.carbRatio,
       isf: getValue(inputs.isf) ?? derived.isf,
       raiseFactor: getValue(inputs.raiseFactor),
+      typedFactorNames: FACTOR_NAMES.filter((name) => getValue(inputs[name]) !== null),
     },
   };
 }

@@ -67,6 +67,16 @@ describe('typing factors', () => {
     expect(getFigure('Carb ratio (CR)')).toBe('18 g/U');
   });
 
+  test("keeps the doctor's factor even when it equalled the calculated one", async () => {
+    await openCalculator('factors');
+    await typeText('Carb ratio (CR)', '20');
+    await pressButton('Save to Profile');
+
+    await typeText('Total daily dose', '30');
+
+    expect(getFigure('Carb ratio (CR)')).toBe('20 g/U');
+  });
+
   test.each(['0', '301'])('shows no factor for a daily dose of %s', async (tddText) => {
     await openCalculator('factors');
 
