@@ -8,7 +8,7 @@ export const SAMPLE_VIDEO_SLIDES: Record<string, [Slide, ...Slide[]]> = {
   'treating-a-low': [
     {
       icon: 'glucoseMeter',
-      ar: 'علاج انخفاض السكر في أربع خطوات',
+      ar: 'علاج هبوط السكر في أربع خطوات',
       en: 'Treating a low in four steps',
     },
     {
@@ -24,7 +24,7 @@ export const SAMPLE_VIDEO_SLIDES: Record<string, [Slide, ...Slide[]]> = {
     },
     {
       icon: 'bowl',
-      ar: 'بعد زوال الانخفاض، قدّموا الوجبة أو وجبة خفيفة',
+      ar: 'بعد زوال الهبوط، قدّموا الوجبة أو وجبة خفيفة',
       en: 'After recovery, give the meal or a snack',
     },
   ],

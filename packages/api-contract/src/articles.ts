@@ -1,7 +1,7 @@
 import type { ContentLanguage, LocalizedName } from './language';
 
 export const ARTICLE_CATEGORY_NAMES = {
-  lows: { ar: 'انخفاض السكر', en: 'Low glucose' },
+  lows: { ar: 'هبوط السكر', en: 'Low glucose' },
   highs: { ar: 'الارتفاع وأيام المرض', en: 'Highs and sick days' },
   insulin: { ar: 'الإنسولين', en: 'Insulin' },
   food: { ar: 'الغذاء', en: 'Food' },

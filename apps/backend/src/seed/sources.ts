@@ -2,7 +2,7 @@ import type { LocalizedName } from '@miqdar/api-contract';
 
 export const SOURCES = {
   ispadHypoglycaemia: {
-    ar: 'إرشادات الجمعية الدولية لسكري الأطفال واليافعين 2022: انخفاض السكر',
+    ar: 'إرشادات الجمعية الدولية لسكري الأطفال واليافعين 2022: هبوط السكر',
     en: 'ISPAD 2022 guidelines: hypoglycaemia',
     url: 'https://doi.org/10.1111/pedi.13443',
   },
@@ -37,17 +37,17 @@ export const SOURCES = {
     url: 'https://doi.org/10.1159/000543266',
   },
   ucDavisLows: {
-    ar: 'مستشفى الأطفال بجامعة كاليفورنيا في ديفيس: انخفاض السكر',
+    ar: 'مستشفى الأطفال بجامعة كاليفورنيا في ديفيس: هبوط السكر',
     en: 'UC Davis Children’s Hospital: hypoglycemia',
     url: 'https://health.ucdavis.edu/children/patient-education/pediatric-diabetes/hypoglycemia',
   },
   bcChildrensLows: {
-    ar: 'مستشفى كولومبيا البريطانية للأطفال: نشرة انخفاض السكر (نسخة)',
+    ar: 'مستشفى كولومبيا البريطانية للأطفال: نشرة هبوط السكر (نسخة)',
     en: 'BC Children’s Hospital: hypoglycemia handout (copy)',
     url: 'https://paperzz.com/doc/8512330/hypoglycemia---bc-children-s-hospital',
   },
   massGeneralLows: {
-    ar: 'مستشفى ماساتشوستس العام: انخفاض السكر عند الأطفال',
+    ar: 'مستشفى ماساتشوستس العام: هبوط السكر عند الأطفال',
     en: 'Mass General: hypoglycemia in children',
     url: 'https://www.massgeneral.org/children/hypoglycemia/default.page',
   },

@@ -47,7 +47,7 @@ describe('Profile', () => {
     const device = await launchApp({ url: '/profile', seed: { settings: { unitPref: 'mmol' } } });
     await pressButton(/Glucose targets/);
 
-    await typeText('High above', '9');
+    await typeText('High limit', '9');
     await pressButton('Save');
 
     expect(device.getRows('profiles')).toMatchObject([
@@ -59,7 +59,7 @@ describe('Profile', () => {
     await launchApp({ url: '/profile' });
     await pressButton(/Glucose targets/);
 
-    await typeText('Low below', '90');
+    await typeText('Low limit', '90');
     await typeText('Target glucose', '90');
     await pressButton('Save');
 

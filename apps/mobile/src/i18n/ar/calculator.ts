@@ -35,7 +35,7 @@ export const calculator: ArabicCatalog<typeof english> = {
     correction: 'التصحيح',
     belowTarget: 'السكر أقل من المستهدف',
     onTarget: 'السكر عند المستهدف',
-    roundedDown: 'قُرِّبت نزولًا\nمن %{value}',
+    roundedDown: 'قُرِّبت للأسفل\nمن %{value}',
     save: 'حفظ في السجل',
     saved: 'تم الحفظ في السجل',
     pending: {
@@ -52,12 +52,12 @@ export const calculator: ArabicCatalog<typeof english> = {
     sizeTitle: 'حفظ %{dose} من الإنسولين السريع؟',
     sizeConfirm: 'نعم، حفظ الجرعة',
     largeDose: 'الجرعة أكبر من %{units} وحدة. هل كل الأرقام صحيحة؟',
-    largeShareOfTdd: 'الجرعة تتجاوز %{percent}٪ من الجرعة اليومية الكلية (%{dose}).',
+    largeShareOfTdd: 'الجرعة تتجاوز %{percent}% من الجرعة اليومية الكلية (%{dose}).',
     largeMeal: '%{carbsG} غ من الكربوهيدرات وجبة كبيرة جدًا. هل الرقم صحيح؟',
     highMmolGlucose: 'هل يعرض الجهاز %{value} فعلًا، وليس %{smallerValue}؟',
-    recentRapidDose: 'سُجّلت جرعة %{dose} عند %{time}. هل هذا طعام إضافي؟',
+    recentRapidDose: 'سُجّلت جرعة %{dose} الساعة %{time}. هل هذا طعام إضافي؟',
     correctionAfterLow:
-      'سُجّل هبوط عند %{time}. قد يكون هذا الارتفاع ارتدادًا، وكربوهيدرات علاج الهبوط لا يُعطى لها إنسولين.',
+      'سُجّل هبوط الساعة %{time}. قد يكون هذا الارتفاع ارتدادًا، وكربوهيدرات علاج الهبوط لا يُعطى لها إنسولين.',
   },
   saveSheet: {
     title: 'حفظ هذه الجرعة',
@@ -65,7 +65,7 @@ export const calculator: ArabicCatalog<typeof english> = {
     givenHint: 'الجرعة المحسوبة %{dose}. يمكن تعديلها إن أُعطيت كمية مختلفة.',
   },
   low: {
-    banner: 'علاج الهبوط أولًا: %{carbsG} غ من السكر السريع',
+    banner: 'علاج الهبوط أولًا: %{carbsG} غ كربوهيدرات سريعة',
     bannerRecheck: 'ثم إعادة القياس بعد %{minutes} دقيقة.',
     title: 'كربوهيدرات سريعة الآن',
     doctorTitle: 'كربوهيدرات سريعة الآن · الكمية التي حدّدها الطبيب',

@@ -6,7 +6,7 @@ export const careSheet: ArabicCatalog<typeof english> = {
   pageHours: 'صفحة %{pageNumber} من %{pageCount}: للجرعات %{range} فقط',
   low: {
     title: 'هبوط السكر: أقل من %{limit} أو LO. العلاج فورًا.',
-    signs: 'علاماته: رعشة، تعرّق، شحوب، دوخة، تشوّش.',
+    signs: 'علاماته: رجفة، تعرّق، شحوب، دوخة، تشوّش.',
     fastSugar: 'من السكر السريع',
     doctorAmount: 'كما حدّد الطبيب',
     give: 'يُعطى %{juiceMl} مل عصير برتقال، %{teaspoons} من السكر في ماء.',

@@ -30,7 +30,7 @@ export const guide: ArabicCatalog<typeof english> = {
     enter: {
       title: 'البداية من %{factorsTab}',
       description:
-        'تُكتب %{tddField}، السريع والقاعدي معًا، ثم الضغط على %{saveFactors}. إن حدد الطبيب معاملات فهي التي تُكتب وتُعتمد.',
+        'تُكتب %{tddField}، السريع والقاعدي معًا، ثم يُضغط على %{saveFactors}. إن حدد الطبيب معاملات فهي التي تُكتب وتُعتمد.',
     },
     carbRatio: {
       title: 'معامل الكربوهيدرات (CR) للطعام',

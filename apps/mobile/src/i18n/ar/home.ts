@@ -4,7 +4,7 @@ import type { home as english } from '../en/home';
 export const home: ArabicCatalog<typeof english> = {
   offlineDescription: 'الحاسبة والسجل والأطعمة تعمل كالمعتاد.',
   treatLow: 'السكر منخفض؟ العلاج الآن',
-  lastReading: 'آخر قياس · %{age}',
+  lastReading: 'آخر قراءة · %{age}',
   lastRapid: 'آخر جرعة سريعة',
   lastBasal: 'آخر جرعة قاعدية',
   activeInsulin: 'الإنسولين النشط',
@@ -12,7 +12,7 @@ export const home: ArabicCatalog<typeof english> = {
   notLogged: 'لم تُسجَّل',
   empty: {
     title: 'كيف حال السكر اليوم؟',
-    description: 'بعد تسجيل القياس يظهر هنا مع آخر الجرعات.',
-    action: 'تسجيل قياس',
+    description: 'بعد تسجيل القراءة تظهر هنا مع آخر الجرعات.',
+    action: 'تسجيل قراءة',
   },
 };

@@ -9,5 +9,5 @@ export const meter: ArabicCatalog<typeof english> = {
     title: 'رابط المتجر غير متاح حاليًا',
     description: 'يمكن للصيدلية أو فريق السكري المساعدة في الحصول على جهاز.',
   },
-  logReading: { title: 'لديك جهاز بالفعل؟', description: 'تسجيل قياس' },
+  logReading: { title: 'لديك جهاز بالفعل؟', description: 'تسجيل قراءة' },
 };

@@ -6,9 +6,9 @@ export const profile: ArabicCatalog<typeof english> = {
   notSet: 'غير محدد',
   factors: {
     title: 'معاملات الجرعة',
-    overridden: 'محدد يدويًا',
+    overridden: 'أُدخل يدويًا',
     edit: 'تعديل المعاملات',
-    set: 'تحديد المعاملات',
+    set: 'ضبط المعاملات',
     empty: 'تصبح الحاسبة جاهزة بعد إدخال الجرعة اليومية الكلية أو معاملات الطبيب.',
   },
   targets: {
@@ -23,7 +23,7 @@ export const profile: ArabicCatalog<typeof english> = {
   },
   increment: {
     label: 'تدريج القلم',
-    hint: 'تُقرَّب الجرعات إلى الأقل وفق هذا التدريج.',
+    hint: 'تُقرَّب الجرعات للأسفل وفق هذا التدريج.',
     half: 'نصف وحدة',
     whole: 'وحدة كاملة',
   },
@@ -64,7 +64,7 @@ export const profile: ArabicCatalog<typeof english> = {
     newName: 'اسم الشخص الجديد',
     change: 'تبديل الشخص، الحالي %{name}',
     switched: 'الملف المعروض الآن: %{name}',
-    delete: 'حذف هذا الملف',
+    delete: 'حذف هذا الشخص',
     deleteTitle: 'حذف %{name}؟',
     deleteMessage: 'ستُمحى معاملات هذا الشخص وسجله كاملًا من الهاتف. لا يمكن التراجع عن ذلك.',
   },

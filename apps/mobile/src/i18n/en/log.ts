@@ -28,7 +28,7 @@ export const log = {
   },
   period: { label: 'Period', dayCount: { one: '1 day', other: '%{count} days' } },
   chart: {
-    target: 'Target %{range} %{unit}',
+    target: 'Range %{range} %{unit}',
     summary:
       'Glucose chart, %{period}: %{readings}, %{percent}% in range. Lowest %{lowest}, highest %{highest} %{unit}.',
   },

@@ -11,9 +11,9 @@ export const profile = {
   targets: {
     title: 'Glucose targets',
     summary: 'Target %{target} · range %{range} %{unit}',
-    targetLow: 'Low below',
+    targetLow: 'Low limit',
     targetDefault: 'Target glucose',
-    targetHigh: 'High above',
+    targetHigh: 'High limit',
     hint: 'From %{min} to %{max}',
     defaultNotAboveLow: 'The target must be above the low limit',
     highBelowDefault: 'The high limit cannot be under the target',

@@ -48,7 +48,7 @@ export const safety = {
         'Glucose tablets work fastest. One is about 4 g, and is only for children over 4 who chew safely.',
       signs:
         'Signs: trembling, sweat, pale skin, hunger, dizziness or confusion. In a toddler it may be only a tantrum or unusual silence.',
-      team: 'Tell your diabetes team about lows that repeat, have no clear cause or come without warning.',
+      team: 'Tell your doctor or diabetes team about lows that repeat, have no clear cause or come without warning.',
     },
     sources:
       "ISPAD 2022 guideline on hypoglycaemia; BC Children's, UC Davis Children's and Nationwide Children's hospitals; OneTouch meter manual",
@@ -114,7 +114,7 @@ export const safety = {
     condition: 'Whenever the child is unwell',
     action: 'Never stop insulin',
     actionDetail:
-      'Not even if the child does not eat. Your diabetes team may raise or lower the dose.',
+      'Not even if the child does not eat. Your doctor or diabetes team may raise or lower the dose.',
     steps: {
       test: {
         title: 'Test glucose every 1 to 2 hours',
@@ -126,7 +126,7 @@ export const safety = {
         description: 'Drinks with sugar below %{highGlucose}. Sugar-free drinks above it.',
       },
       call: {
-        title: 'Call your diabetes team early',
+        title: 'Call your doctor or diabetes team early',
         description: 'Especially if the child is under 5, fever continues or the cause is unclear.',
       },
     },
@@ -159,7 +159,7 @@ export const safety = {
     description: 'Blood ketones are in mmol/L. This is not the glucose reading.',
     urine: 'Urine strip: %{result}',
     overlap:
-      'A blood test is best, because urine trails by hours. If a urine result fits two rows, follow the more urgent one. No strips? Call your diabetes team.',
+      'A blood test is best, because urine trails by hours. If a urine result fits two rows, follow the more urgent one. No strips? Call your doctor or diabetes team.',
     normal: {
       range: 'Under 0.6',
       urine: 'negative',
@@ -176,7 +176,7 @@ export const safety = {
       range: '1.5 to 2.9',
       urine: 'moderate to large',
       meaning: 'Risk of ketoacidosis',
-      action: 'Call your diabetes team now.',
+      action: 'Call your doctor or diabetes team now.',
     },
     emergency: {
       range: '3.0 or more',

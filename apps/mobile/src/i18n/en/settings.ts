@@ -9,7 +9,7 @@ export const settings = {
   exchangePoints: 'Exchange points',
   reports: 'Reports and care sheet',
   backup: 'Backup and restore',
-  foodSources: 'Food data sources',
+  foodSources: 'Food sources',
   deleteAll: {
     action: 'Delete all my data',
     title: 'Delete all your data?',
