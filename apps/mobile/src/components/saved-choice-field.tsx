@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from '../i18n';
-import { Field, SegmentedControl, useAsyncAction, type Option } from '../ui';
+import { SegmentedField, useAsyncAction, type Option } from '../ui';
 
 type SavedChoiceFieldProps<Value> = {
   label: string;
@@ -21,17 +21,14 @@ export function SavedChoiceField<Value extends string | number>({
   const { t } = useTranslation();
   const saveAction = useAsyncAction(onSave);
   return (
-    <Field
+    <SegmentedField
       label={label}
       hint={hint}
       error={saveAction.hasFailed ? t('common.saveFailed') : undefined}
-    >
-      <SegmentedControl
-        accessibilityLabel={label}
-        options={options}
-        value={value}
-        onChange={saveAction.run}
-      />
-    </Field>
+
+      options={options}
+      value={value}
+      onChange={saveAction.run}
+    />
   );
 }

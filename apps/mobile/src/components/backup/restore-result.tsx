@@ -8,10 +8,9 @@ import { useNowMs } from '../../services/use-now-ms';
 import {
   Badge,
   Banner,
-  Button,
   Card,
-  ErrorBanner,
   Illustration,
+  SaveButton,
   ScreenBody,
   Text,
   useAnnouncement,
@@ -33,14 +32,12 @@ export function RestoreResult({ backupCreatedAt, onFinish }: RestoreResultProps)
   useAnnouncement(t('backup.done.title'));
 
   const footer = (
-    <>
-      {finishAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button
-        label={t('common.continue')}
-        isPending={finishAction.isPending}
-        onPress={finishAction.run}
-      />
-    </>
+    <SaveButton
+      label={t('common.continue')}
+      isPending={finishAction.isPending}
+      hasFailed={finishAction.hasFailed}
+      onPress={finishAction.run}
+    />
   );
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { LANGUAGE_NAMES, LANGUAGES, useTranslation, type Language } from '../../i18n';
-import { Field, SegmentedControl } from '../../ui';
+import { SegmentedField } from '../../ui';
 
 const OPTIONS = LANGUAGES.map((language) => ({
   value: language,
@@ -12,9 +12,5 @@ type LanguageFieldProps = { value: Language; onChange: (language: Language) => v
 
 export function LanguageField(props: LanguageFieldProps): ReactNode {
   const label = useTranslation().t('documents.language');
-  return (
-    <Field label={label}>
-      <SegmentedControl accessibilityLabel={label} options={OPTIONS} {...props} />
-    </Field>
-  );
+  return <SegmentedField label={label} options={OPTIONS} {...props} />;
 }

@@ -8,11 +8,10 @@ import {
   Card,
   EmptyState,
   ErrorState,
-  Field,
   navigateBack,
   Screen,
   ScreenBody,
-  SegmentedControl,
+  SegmentedField,
   SkeletonList,
 } from '../../ui';
 import { createLogCsv, createReport } from './create-files';
@@ -103,17 +102,14 @@ function LogExportScreen<Period extends ExportPeriod>({
         {hasLog && (
           <>
             <Card className="gap-gap">
-              <Field
+              <SegmentedField
                 label={t('log.period.label')}
                 hint={entryCount > 0 ? t('documents.entryCount', { count: entryCount }) : undefined}
-              >
-                <SegmentedControl
-                  accessibilityLabel={t('log.period.label')}
-                  options={periodOptions}
-                  value={period}
-                  onChange={setPeriod}
-                />
-              </Field>
+
+                options={periodOptions}
+                value={period}
+                onChange={setPeriod}
+              />
               {entryCount === 0 && (
                 <Banner
                   isAlert

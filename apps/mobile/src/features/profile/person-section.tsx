@@ -4,7 +4,7 @@ import { selectProfiles } from '../../data/profile/selectors';
 import { removeProfile } from '../../data/profile/thunks';
 import type { Profile } from '../../database/schema';
 import { isolateText, useTranslation } from '../../i18n';
-import { Button, ConfirmDialog, ListGroup, ListRow, navigateBack } from '../../ui';
+import { Button, DeleteDialog, ListGroup, ListRow, navigateBack } from '../../ui';
 import { NameSheet } from '../../components/name-sheet';
 
 export function PersonSection({ profile }: { profile: Profile }): ReactNode {
@@ -40,12 +40,9 @@ export function PersonSection({ profile }: { profile: Profile }): ReactNode {
       )}
       {openModal === 'name' && <NameSheet profile={profile} onClose={closeModal} />}
       {openModal === 'delete' && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('profile.people.deleteTitle', { name: isolateText(profile.name) })}
           message={t('profile.people.deleteMessage')}
-          confirmLabel={t('common.delete')}
           onConfirm={deletePerson}
           onCancel={closeModal}
         />

@@ -12,11 +12,11 @@ import { convertMinuteOfDayToMs, getMinuteOfDay, isolateText, useTranslation } f
 import {
   Button,
   Card,
-  ConfirmDialog,
   DateTimeField,
-  ErrorBanner,
+  DeleteDialog,
   navigateBack,
   NumberField,
+  SaveButton,
   Screen,
   ScreenBody,
   TextField,
@@ -36,14 +36,12 @@ export function RatioPeriodScreen(): ReactNode {
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   const footer = (
-    <>
-      {submitAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button
-        label={t('common.save')}
-        isPending={submitAction.isPending}
-        onPress={submitAction.run}
-      />
-    </>
+    <SaveButton
+      label={t('common.save')}
+      isPending={submitAction.isPending}
+      hasFailed={submitAction.hasFailed}
+      onPress={submitAction.run}
+    />
   );
 
   return (
@@ -78,12 +76,9 @@ export function RatioPeriodScreen(): ReactNode {
       {discardDialog}
       {confirmation && <FactorConfirmDialog {...confirmation} />}
       {savedPeriod && isDeleteDialogOpen && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('profile.people.deleteTitle', { name: isolateText(savedPeriod.name) })}
           message={t('profile.periods.deleteMessage')}
-          confirmLabel={t('common.delete')}
           onConfirm={deletePeriod}
           onCancel={() => setIsDeleteDialogOpen(false)}
         />

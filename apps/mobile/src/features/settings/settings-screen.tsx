@@ -7,7 +7,7 @@ import { useTranslation } from '../../i18n';
 import { deleteAllData } from '../../store/delete-all-data';
 import {
   Button,
-  ConfirmDialog,
+  DeleteDialog,
   ListGroup,
   ListRow,
   navigateBack,
@@ -82,9 +82,7 @@ export function SettingsScreen(): ReactNode {
       </ScreenBody>
 
       {isDeleteDialogOpen && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('settings.deleteAll.title')}
           message={t('settings.deleteAll.message')}
           confirmLabel={t('settings.deleteAll.confirm')}

@@ -6,7 +6,7 @@ import { RecheckCard } from '../../../components/recheck-card';
 import { useAppSelector } from '../../../data/hooks';
 import { selectTargetRange } from '../../../data/profile/selectors';
 import { useTranslation } from '../../../i18n';
-import { Banner, Button, Card, ErrorBanner, ListGroup, Text } from '../../../ui';
+import { Banner, Card, ListGroup, SaveButton, Text } from '../../../ui';
 import type { DoseSnapshot } from '../use-dose-snapshot';
 import { useSaveResult } from '../use-save-result';
 import { SafetyPageRow } from './safety-page-row';
@@ -63,10 +63,10 @@ function NotLowCard({ reading, description }: NotLowCardProps): ReactNode {
       <Text size="label" color="textSecondary">
         {description}
       </Text>
-      {saveAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button
+      <SaveButton
         label={t('calculator.low.saveReading')}
         isPending={saveAction.isPending}
+        hasFailed={saveAction.hasFailed}
         onPress={() => saveAction.run({ tab: 'low', reading, carbsG: null, insulinUnits: 0 })}
         className="mt-1"
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RecheckCard } from '../../../components/recheck-card';
 import { openSafetyPage } from '../../../components/safety-topics';
 import { useTranslation } from '../../../i18n';
-import { Button, ErrorBanner, ListGroup, ListRow } from '../../../ui';
+import { Button, ListGroup, ListRow, SaveButton } from '../../../ui';
 import type { LowOutcome } from '../evaluate-dose';
 import type { DoseSnapshot } from '../use-dose-snapshot';
 import { useSaveResult } from '../use-save-result';
@@ -27,11 +27,11 @@ export function LowResult({ snapshot, outcome: { reading, plan } }: LowResultPro
         label={t('calculator.low.cannotSwallow')}
         onPress={() => openSafetyPage('unconscious')}
       />
-      {saveAction.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button
+      <SaveButton
         icon="timer"
         label={t('calculator.low.save', { minutes: THRESHOLDS.recheckMinutes })}
         isPending={saveAction.isPending}
+        hasFailed={saveAction.hasFailed}
         onPress={() =>
           saveAction.run({ tab: 'low', reading, carbsG: plan.carbsG, insulinUnits: 0 })
         }

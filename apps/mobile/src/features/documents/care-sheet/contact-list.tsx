@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../../data/hooks';
 import { saveProfile } from '../../../data/profile/thunks';
 import type { EmergencyContact, Profile } from '../../../database/schema';
 import { isolateLtr, isolateText, useTranslation } from '../../../i18n';
-import { ConfirmDialog, IconButton, ListGroup, ListRow } from '../../../ui';
+import { DeleteDialog, IconButton, ListGroup, ListRow } from '../../../ui';
 import { ContactSheet } from './contact-sheet';
 
 export function ContactList({ profile }: { profile: Profile }): ReactNode {
@@ -72,12 +72,9 @@ export function ContactList({ profile }: { profile: Profile }): ReactNode {
         />
       )}
       {removedContact !== null && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('documents.contacts.deleteTitle')}
           message={`${isolateText(removedContact.name)}\n${isolateLtr(removedContact.phone)}`}
-          confirmLabel={t('common.delete')}
           onConfirm={removeContact}
           onCancel={() => setRemovedContact(null)}
         />

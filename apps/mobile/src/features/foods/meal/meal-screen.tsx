@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../data/hooks';
 import { useTranslation } from '../../../i18n';
 import {
   Button,
-  ConfirmDialog,
+  DeleteDialog,
   EmptyState,
   ErrorBanner,
   IconButton,
@@ -74,9 +74,7 @@ export function MealScreen(): ReactNode {
         </ScreenBody>
       )}
       {isClearing && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('foods.meal.clearTitle')}
           message={t('foods.meal.clearMessage')}
           confirmLabel={t('foods.meal.confirmClear')}

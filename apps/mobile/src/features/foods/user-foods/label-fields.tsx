@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
-import { Card, Field, NumberField, SegmentedControl, useFormField } from '../../../ui';
+import { Card, NumberField, SegmentedField, useFormField } from '../../../ui';
 import type { UserFoodControl } from './use-user-food-form';
 
 const BASES = ['perServing', 'per100G'] as const;
@@ -14,14 +14,12 @@ export function LabelFields({ control }: { control: UserFoodControl }): ReactNod
 
   return (
     <Card className="gap-gap">
-      <Field label={t('foods.form.basis')}>
-        <SegmentedControl
-          accessibilityLabel={t('foods.form.basis')}
-          options={BASES.map((value) => ({ value, label: t(`foods.form.bases.${value}`) }))}
-          value={basisField.value}
-          onChange={basisField.onChange}
-        />
-      </Field>
+      <SegmentedField
+        label={t('foods.form.basis')}
+        options={BASES.map((value) => ({ value, label: t(`foods.form.bases.${value}`) }))}
+        value={basisField.value}
+        onChange={basisField.onChange}
+      />
       <NumberField
         label={t(`foods.form.labelCarbs.${basisField.value}`)}
         hint={t('foods.form.labelCarbsHint')}

@@ -7,12 +7,11 @@ import { useTranslation } from '../../../i18n';
 import {
   Button,
   Card,
-  Field,
   FieldError,
   ListRow,
   NumberField,
   SectionTitle,
-  SegmentedControl,
+  SegmentedField,
   Text,
   useFormField,
 } from '../../../ui';
@@ -71,17 +70,15 @@ function YieldFields({ control }: { control: UserFoodControl }): ReactNode {
 
   return (
     <Card className="gap-gap">
-      <Field label={t('foods.recipe.yield')}>
-        <SegmentedControl
-          accessibilityLabel={t('foods.recipe.yield')}
-          options={YIELD_KINDS.map((value) => ({
-            value,
-            label: t(`foods.recipe.yields.${value}`),
-          }))}
-          value={kindField.value}
-          onChange={kindField.onChange}
-        />
-      </Field>
+      <SegmentedField
+        label={t('foods.recipe.yield')}
+        options={YIELD_KINDS.map((value) => ({
+          value,
+          label: t(`foods.recipe.yields.${value}`),
+        }))}
+        value={kindField.value}
+        onChange={kindField.onChange}
+      />
       {kindField.value === 'servings' ? (
         <NumberField label={t('foods.recipe.servingCount')} {...servingCountField} />
       ) : (

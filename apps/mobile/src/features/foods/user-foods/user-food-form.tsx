@@ -3,13 +3,12 @@ import { useController } from 'react-hook-form';
 import { NAME_MAX_LENGTH, SERVING_LABEL_MAX_LENGTH } from '../../../data/foods/limits';
 import { isolateText, useTranslation } from '../../../i18n';
 import {
-  Button,
   Card,
-  ConfirmDialog,
-  ErrorBanner,
+  DeleteDialog,
   Field,
   IconButton,
   navigateBack,
+  SaveButton,
   Screen,
   ScreenBody,
   TextField,
@@ -70,14 +69,12 @@ export function UserFoodForm({ title, defaultValues, foodId }: UserFoodFormProps
       <LibraryGate>
         <ScreenBody
           footer={
-            <>
-              {form.hasSaveFailed && <ErrorBanner message={t('common.saveFailed')} />}
-              <Button
-                label={t('common.save')}
-                isPending={form.isSaving}
-                onPress={form.submitForm}
-              />
-            </>
+            <SaveButton
+              label={t('common.save')}
+              isPending={form.isSaving}
+              hasFailed={form.hasSaveFailed}
+              onPress={form.submitForm}
+            />
           }
         >
           <Card>
@@ -108,12 +105,9 @@ export function UserFoodForm({ title, defaultValues, foodId }: UserFoodFormProps
         </ScreenBody>
       </LibraryGate>
       {isDeleting && foodId !== undefined && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('foods.deleteTitle', { name: isolateText(defaultValues.name) })}
           message={t('foods.form.deleteMessage')}
-          confirmLabel={t('common.delete')}
           onConfirm={() => form.deleteFood(foodId)}
           onCancel={() => setIsDeleting(false)}
         />

@@ -5,7 +5,7 @@ import { removeEntry } from '../../../data/log/thunks';
 import { selectGlucoseUnit } from '../../../data/settings/slice';
 import type { LogEntry } from '../../../database/schema';
 import { formatDate, useTranslation } from '../../../i18n';
-import { ConfirmDialog, IconButton, navigateBack, Text, useToast } from '../../../ui';
+import { DeleteDialog, IconButton, navigateBack, Text, useToast } from '../../../ui';
 import { describeQuantities, formatDay } from '../log-text';
 
 type DeleteEntryButtonProps = { entry: LogEntry; nowMs: number; disableGuard: () => void };
@@ -39,12 +39,9 @@ export function DeleteEntryButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('log.entry.deleteTitle')}
           message={entry.insulinKind === 'rapid' ? t('log.entry.deleteRapidWarning') : undefined}
-          confirmLabel={t('common.delete')}
           onConfirm={deleteAndClose}
           onCancel={() => setIsConfirming(false)}
         >
@@ -58,7 +55,7 @@ export function DeleteEntryButton({
               </Text>
             ))}
           </View>
-        </ConfirmDialog>
+        </DeleteDialog>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Card, Field, NumberField, SegmentedControl, useFormField } from '../../../ui';
+import { Card, NumberField, SegmentedField, useFormField } from '../../../ui';
 import type { EntryFormState } from './use-entry-form';
 
 const INSULIN_KINDS = ['rapid', 'basal'] as const;
@@ -29,14 +29,13 @@ export function DoseSection({ form }: { form: EntryFormState }): ReactNode {
           className="flex-[6]"
         />
       </View>
-      <Field label={t('log.entry.insulinKind')} error={form.errors.insulinKind?.message}>
-        <SegmentedControl
-          accessibilityLabel={t('log.entry.insulinKind')}
-          options={INSULIN_KINDS.map((value) => ({ value, label: t(`log.insulinKinds.${value}`) }))}
-          value={form.values.insulinKind}
-          onChange={(insulinKind) => form.updateValue('insulinKind', insulinKind)}
-        />
-      </Field>
+      <SegmentedField
+        label={t('log.entry.insulinKind')}
+        error={form.errors.insulinKind?.message}
+        options={INSULIN_KINDS.map((value) => ({ value, label: t(`log.insulinKinds.${value}`) }))}
+        value={form.values.insulinKind}
+        onChange={(insulinKind) => form.updateValue('insulinKind', insulinKind)}
+      />
     </Card>
   );
 }
