@@ -49,11 +49,11 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
-      containerClassName={className}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-pill px-4 py-1.5',
         isCompact ? 'min-h-touch' : 'min-h-control',
         surfaceClassName,
+        className,
       )}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[color]} />}

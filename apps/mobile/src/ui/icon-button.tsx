@@ -34,8 +34,10 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      containerClassName="h-touch w-touch"
-      className={clsx('items-center justify-center rounded-pill', SURFACE_CLASS_NAMES[variant])}
+      className={clsx(
+        'h-touch w-touch items-center justify-center rounded-pill',
+        SURFACE_CLASS_NAMES[variant],
+      )}
     >
       <Icon name={icon} color={color} isFilled={isFilled} size={20} />
     </Touchable>

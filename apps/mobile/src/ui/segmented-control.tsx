@@ -41,9 +41,8 @@ export function SegmentedControl<Value extends string | number>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            containerClassName="flex-1"
             className={clsx(
-              'min-h-touch justify-center rounded-pill px-1.5',
+              'flex-1 min-h-touch justify-center rounded-pill px-1.5',
               isSelected ? 'bg-primary' : 'bg-background',
             )}
           >

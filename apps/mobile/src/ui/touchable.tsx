@@ -1,24 +1,25 @@
 import { motion } from '@miqdar/design-tokens';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   children: ReactNode;
-  /** Positions the touch target in its parent; `className` and `style` draw the surface. */
-  containerClassName?: string;
   style?: StyleProp<ViewStyle>;
 };
 
-/** The base of every control: it shrinks while pressed. Reanimated honours "reduce motion". */
-export function Touchable({
-  children,
-  containerClassName,
-  className,
-  style,
-  ...props
-}: TouchableProps): ReactNode {
+// Rendering Pressable from JSX here lets NativeWind resolve its `className`.
+function StyledPressable(props: PressableProps): ReactNode {
+  return <Pressable {...props} />;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
+
+/**
+ * The base of every control: it shrinks while pressed. Reanimated honours "reduce motion".
+ * It is one view, because on a phone a growing inner surface stretches it to all available height.
+ */
+export function Touchable({ children, style, ...props }: TouchableProps): ReactNode {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -27,18 +28,14 @@ export function Touchable({
   }
 
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
-      className={containerClassName}
+      style={[{ opacity: props.disabled ? 0.45 : 1 }, style, animatedStyle]}
       onPressIn={() => animateScale(motion.pressScale)}
       onPressOut={() => animateScale(1)}
       {...props}
     >
-      <Animated.View style={[{ flexGrow: 1, opacity: props.disabled ? 0.45 : 1 }, animatedStyle]}>
-        <View className={clsx('grow', className)} style={style}>
-          {children}
-        </View>
-      </Animated.View>
-    </Pressable>
+      {children}
+    </AnimatedPressable>
   );
 }

@@ -29,9 +29,9 @@ export function CalculatorTabBar({ state, navigation }: BottomTabBarProps): Reac
             role="tab"
             aria-selected={isActive}
             onPress={() => openTab(tabName)}
-            containerClassName={clsx('-mb-px grow', tabName === 'low' && 'shrink')}
             className={clsx(
-              'min-h-touch justify-center border-b-2 px-0.5',
+              '-mb-px grow min-h-touch justify-center border-b-2 px-0.5',
+              tabName === 'low' && 'shrink',
               isActive ? 'border-primary' : 'border-transparent',
             )}
           >

@@ -17,8 +17,7 @@ export function SafetyTiles(): ReactNode {
           <Touchable
             key={topic}
             onPress={() => openSafetyPage(topic)}
-            containerClassName="grow basis-[40%]"
-            className="gap-2 rounded-card p-3.5"
+            className="grow basis-[40%] gap-2 rounded-card p-3.5"
             style={{ backgroundColor: colors[`${tone}Container`] }}
           >
             <View className="flex-row items-center justify-between">

@@ -15,8 +15,7 @@ export function PersonButton(): ReactNode {
     <Touchable
       aria-label={t('profile.people.change', { name })}
       onPress={() => router.navigate('/people')}
-      containerClassName="shrink"
-      className="min-h-touch flex-row items-center gap-1 rounded-pill bg-primaryContainer pe-2.5 ps-3.5"
+      className="shrink min-h-touch flex-row items-center gap-1 rounded-pill bg-primaryContainer pe-2.5 ps-3.5"
     >
       <Text weight="semibold" color="primary" numberOfLines={1} className="shrink">
         {name}

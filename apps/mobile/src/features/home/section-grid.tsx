@@ -31,8 +31,7 @@ export function SectionGrid(): ReactNode {
         <Touchable
           key={name}
           onPress={() => router.navigate(`/${name}`)}
-          containerClassName="grow basis-[40%]"
-          className={`min-h-[72px] gap-2.5 rounded-card bg-surface p-3 ${layoutClassName}`}
+          className={`grow basis-[40%] min-h-[72px] gap-2.5 rounded-card bg-surface p-3 ${layoutClassName}`}
           style={elevation}
         >
           <IconTile name={icon} />

@@ -31,8 +31,7 @@ export function DaySwitcher({ dayMs, todayMs }: { dayMs: number; todayMs: number
         <Touchable
           aria-label={`${t('log.days.choose')}: ${dayText}`}
           onPress={openPicker}
-          containerClassName="flex-1"
-          className="min-h-touch flex-row items-center justify-center gap-2"
+          className="flex-1 min-h-touch flex-row items-center justify-center gap-2"
         >
           <Icon name="calendar" size={18} />
           <Text size="subheading" weight="semibold" isCentered className="shrink">

@@ -76,9 +76,8 @@ function UnitOption({ unit, isSelected, onPress }: UnitOptionProps): ReactNode {
       aria-label={t(`glucose.units.${unit}`)}
       aria-checked={isSelected}
       onPress={onPress}
-      containerClassName="flex-1"
       className={clsx(
-        'items-center rounded-card border-2 bg-surface px-2 py-card',
+        'flex-1 items-center rounded-card border-2 bg-surface px-2 py-card',
         isSelected ? 'border-primary' : 'border-border',
       )}
     >

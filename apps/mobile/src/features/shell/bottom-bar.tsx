@@ -42,8 +42,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
         aria-label={t(labelKey)}
         aria-selected={isActive}
         onPress={() => openTab(routeName)}
-        containerClassName="flex-1"
-        className="items-center justify-center"
+        className="flex-1 items-center justify-center"
       >
         <View
           className={`rounded-pill px-3.5 py-[3px] ${isActive ? 'bg-onBrandOverlay' : 'bg-brand'}`}
@@ -74,8 +73,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
       <Touchable
         aria-label={t('shell.tabs.newEntry')}
         onPress={() => router.navigate('/entry')}
-        containerClassName="mx-0.5 h-[50px] w-[50px] self-center"
-        className="items-center justify-center rounded-pill bg-onBrand"
+        className="mx-0.5 h-[50px] w-[50px] self-center items-center justify-center rounded-pill bg-onBrand"
       >
         <Icon name="plus" color="brand" size={26} />
       </Touchable>

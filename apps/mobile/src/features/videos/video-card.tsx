@@ -28,12 +28,7 @@ export function VideoCaption({ video, titleProps }: VideoCaptionProps): ReactNod
 export function VideoCard({ video, onPress }: VideoLinkProps): ReactNode {
   const { elevation } = useTheme();
   return (
-    <Touchable
-      onPress={onPress}
-      containerClassName="mb-gap"
-      className="rounded-card bg-surface p-1.5"
-      style={elevation}
-    >
+    <Touchable onPress={onPress} className="mb-gap rounded-card bg-surface p-1.5" style={elevation}>
       <VideoThumbnail video={video} />
       <View className="flex-row items-center gap-gap p-2.5">
         <VideoCaption video={video} titleProps={{ size: 'subheading' }} />

@@ -21,8 +21,7 @@ export function MealBar(): ReactNode {
   return (
     <Touchable
       onPress={() => router.navigate('/meal')}
-      containerClassName="mx-screen my-2"
-      className="min-h-control flex-row items-center gap-1 rounded-pill bg-primary py-1.5 pe-3.5 ps-5"
+      className="mx-screen my-2 min-h-control flex-row items-center gap-1 rounded-pill bg-primary py-1.5 pe-3.5 ps-5"
     >
       <Text weight="semibold" color="onPrimary" className="flex-1">
         {summary}

@@ -22,8 +22,7 @@ export function CategoryGrid({ onSelect }: { onSelect: (categoryId: string) => v
         <Touchable
           key={category.id}
           onPress={() => onSelect(category.id)}
-          containerClassName={columnClassName}
-          className="min-h-[104px] items-center gap-1.5 rounded-card bg-surface px-1.5 pb-2 pt-3"
+          className={`min-h-[104px] items-center gap-1.5 rounded-card bg-surface px-1.5 pb-2 pt-3 ${columnClassName}`}
           style={elevation}
         >
           <IconTile name={getFoodCategoryIcon(category.id)} size={44} />
