@@ -1,12 +1,12 @@
 import { spacing } from '@miqdar/design-tokens';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/use-translation';
 import type { InlinePickerProps, PickerOptions } from '../services/date-time-picker';
 import { Button } from './button';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
-import { ThemeScope } from './theme';
 
 type PickerModalProps = {
   title: string;
@@ -24,39 +24,26 @@ export function PickerModal({ title, Picker, options, onClose }: PickerModalProp
   const cancelSelection = (): void => onClose(null);
 
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={cancelSelection}>
-      <ThemeScope>
-        <View className="flex-1 bg-scrim" onAccessibilityEscape={cancelSelection}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            className="flex-1"
+    <ModalLayer title={title} onRequestClose={cancelSelection}>
+      <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={cancelSelection} />
+      <View
+        className="gap-gap rounded-t-sheet bg-surface pt-5"
+        style={{ paddingBottom: insets.bottom + spacing.card }}
+      >
+        <Text role="heading" size="heading" weight="bold" className="px-screen">
+          {title}
+        </Text>
+        <Picker {...options} valueMs={valueMs} onChange={setValueMs} />
+        <View className="flex-row gap-gap px-screen">
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
             onPress={cancelSelection}
+            className="flex-1"
           />
-          <View
-            className="gap-gap rounded-t-sheet bg-surface pt-5"
-            style={{ paddingBottom: insets.bottom + spacing.card }}
-          >
-            <Text role="heading" size="heading" weight="bold" className="px-screen">
-              {title}
-            </Text>
-            <Picker {...options} valueMs={valueMs} onChange={setValueMs} />
-            <View className="flex-row gap-gap px-screen">
-              <Button
-                variant="secondary"
-                label={t('common.cancel')}
-                onPress={cancelSelection}
-                className="flex-1"
-              />
-              <Button
-                label={t('common.done')}
-                onPress={() => onClose(valueMs)}
-                className="flex-1"
-              />
-            </View>
-          </View>
+          <Button label={t('common.done')} onPress={() => onClose(valueMs)} className="flex-1" />
         </View>
-      </ThemeScope>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-/** A closing sheet still takes taps, so a double tap would otherwise add a food twice. */
+/** Two taps that queue behind a busy JavaScript thread both run before the sheet closes. */
 export function useRunOnce(): (action: () => void) => void {
   const hasRunRef = useRef(false);
   return (action) => {

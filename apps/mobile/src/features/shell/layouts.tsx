@@ -1,11 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../data/hooks';
 import { selectIsSetupComplete } from '../../data/session/slice';
-import { BottomBarHeightContext, useTheme } from '../../ui';
+import { BottomBarHeightContext, SheetHost, useTheme } from '../../ui';
 import { BOTTOM_BAR_HEIGHT, BottomBar } from './bottom-bar';
 
 const SCREEN_OPTIONS = { headerShown: false };
@@ -19,7 +18,7 @@ export function RootLayout(): ReactNode {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Protected guard={isSetupComplete}>
             <Stack.Screen name="(main)" />
@@ -28,7 +27,7 @@ export function RootLayout(): ReactNode {
             <Stack.Screen name="setup" />
           </Stack.Protected>
         </Stack>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </ThemeProvider>
   );
 }

@@ -18,39 +18,37 @@ export function SaveDoseSheet({ tab, snapshot, outcome, onClose }: SaveDoseSheet
   const { input, dose } = outcome;
 
   return (
-    <>
-      <Sheet isDirty={form.isDirty} onClose={onClose}>
-        <View className="flex-row items-center gap-2">
-          <Text role="heading" size="heading" weight="bold" className="flex-1">
-            {t('calculator.saveSheet.title')}
-          </Text>
-          <ProfileNameBadge />
-        </View>
-        <View className="flex-row flex-wrap gap-2">
-          <FactTile
-            icon="bloodDrop"
-            title={`${formatGlucose(input.glucoseMgdl, unit)} ${t(`glucose.units.${unit}`)}`}
-            caption={t('calculator.fields.glucose')}
-          />
-          {tab === 'meal' && (
-            <FactTile
-              icon="bowl"
-              title={`${input.carbsG} ${t('quantity.gramsSymbol')}`}
-              caption={t('calculator.fields.carbs')}
-            />
-          )}
-        </View>
-        <NumberField
-          {...form.field}
-          selectTextOnFocus
-          label={t('calculator.saveSheet.givenLabel')}
-          hint={t('calculator.saveSheet.givenHint', { dose: formatUnits(dose.totalUnits, t) })}
-          unit={t('quantity.unitsSymbol')}
+    <Sheet isDirty={form.isDirty} onClose={onClose}>
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" size="heading" weight="bold" className="flex-1">
+          {t('calculator.saveSheet.title')}
+        </Text>
+        <ProfileNameBadge />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <FactTile
+          icon="bloodDrop"
+          title={`${formatGlucose(input.glucoseMgdl, unit)} ${t(`glucose.units.${unit}`)}`}
+          caption={t('calculator.fields.glucose')}
         />
-        {form.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-        <Button label={t('common.save')} isPending={form.isPending} onPress={form.submitDose} />
-      </Sheet>
+        {tab === 'meal' && (
+          <FactTile
+            icon="bowl"
+            title={`${input.carbsG} ${t('quantity.gramsSymbol')}`}
+            caption={t('calculator.fields.carbs')}
+          />
+        )}
+      </View>
+      <NumberField
+        {...form.field}
+        selectTextOnFocus
+        label={t('calculator.saveSheet.givenLabel')}
+        hint={t('calculator.saveSheet.givenHint', { dose: formatUnits(dose.totalUnits, t) })}
+        unit={t('quantity.unitsSymbol')}
+      />
+      {form.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
+      <Button label={t('common.save')} isPending={form.isPending} onPress={form.submitDose} />
       {form.dialog && <DoseSizeDialog {...form.dialog} />}
-    </>
+    </Sheet>
   );
 }

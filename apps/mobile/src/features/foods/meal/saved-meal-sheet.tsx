@@ -31,42 +31,40 @@ export function SavedMealSheet({ meal, onClose }: SavedMealSheetProps): ReactNod
   }
 
   return (
-    <>
-      <Sheet onClose={onClose}>
-        <View className="flex-row items-center justify-between gap-gap">
-          <Text role="heading" size="heading" weight="bold" className="shrink">
-            {meal.name}
-          </Text>
-          <IconButton
-            icon="trash"
-            variant="plain"
-            color="low"
-            label={t('foods.savedMeals.delete')}
-            onPress={() => setIsDeleting(true)}
-          />
-        </View>
-        <View className="-mx-card -my-2">
-          {meal.items.map((item, index) => (
-            <ItemRow key={index} item={item} />
-          ))}
-        </View>
-        {carbsG !== null && <CarbsHero label={t('foods.meal.totalCarbs')} carbsG={carbsG} />}
-        <ButtonRow>
+    <Sheet onClose={onClose}>
+      <View className="flex-row items-center justify-between gap-gap">
+        <Text role="heading" size="heading" weight="bold" className="shrink">
+          {meal.name}
+        </Text>
+        <IconButton
+          icon="trash"
+          variant="plain"
+          color="low"
+          label={t('foods.savedMeals.delete')}
+          onPress={() => setIsDeleting(true)}
+        />
+      </View>
+      <View className="-mx-card -my-2">
+        {meal.items.map((item, index) => (
+          <ItemRow key={index} item={item} />
+        ))}
+      </View>
+      {carbsG !== null && <CarbsHero label={t('foods.meal.totalCarbs')} carbsG={carbsG} />}
+      <ButtonRow>
+        <Button
+          className="grow"
+          label={t(hasCurrentMeal ? 'foods.meal.replace' : 'foods.savedMeals.use')}
+          onPress={() => openMeal({ items: meal.items, name: meal.name })}
+        />
+        {hasCurrentMeal && (
           <Button
             className="grow"
-            label={t(hasCurrentMeal ? 'foods.meal.replace' : 'foods.savedMeals.use')}
-            onPress={() => openMeal({ items: meal.items, name: meal.name })}
+            variant="secondary"
+            label={t('foods.addToMeal')}
+            onPress={() => openMeal({ items: [...currentItems, ...meal.items] })}
           />
-          {hasCurrentMeal && (
-            <Button
-              className="grow"
-              variant="secondary"
-              label={t('foods.addToMeal')}
-              onPress={() => openMeal({ items: [...currentItems, ...meal.items] })}
-            />
-          )}
-        </ButtonRow>
-      </Sheet>
+        )}
+      </ButtonRow>
       {isDeleting && (
         <ConfirmDialog
           isDestructive
@@ -77,6 +75,6 @@ export function SavedMealSheet({ meal, onClose }: SavedMealSheetProps): ReactNod
           onCancel={() => setIsDeleting(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
