@@ -40,7 +40,8 @@ function IosPicker({
 }
 
 async function openAndroidDialog(options: PickerDialogOptions): Promise<number | null> {
-  const textColor = palettes[options.colorScheme].primary;
+  // The library's config plugin gives the date dialog a light theme in both colour schemes.
+  const textColor = palettes[options.mode === 'date' ? 'light' : options.colorScheme].primary;
   // The dialog follows the native colour scheme, which differs from a theme chosen in Settings.
   Appearance.setColorScheme(options.colorScheme);
   try {
