@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@miqdar/text';
 import type { Language } from './language';
 import type { Translate } from './translator';
 
@@ -29,7 +30,8 @@ export function formatDate(timeMs: number, style: DateStyle, language: Language)
   const formatter =
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(LOCALES[language], DATE_STYLES[style]);
   formatterCache.set(cacheKey, formatter);
-  return formatter.format(timeMs);
+  // On iOS, Hermes drops the `nu` extension from the locale.
+  return normalizeDigits(formatter.format(timeMs));
 }
 
 /** Formats the time of day, preceded by the date unless `timeMs` is on the same day as `nowMs`. */
