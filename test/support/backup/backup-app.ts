@@ -1,5 +1,5 @@
 import type { RestoreChoices } from '../../../apps/mobile/src/data/backup/apply-restore-plan';
-import type { ProgressListener } from '../../../apps/mobile/src/data/backup/progress';
+import type { ProgressListener } from '../../../apps/mobile/src/data/progress';
 import {
   previewRestore,
   restoreBackup,

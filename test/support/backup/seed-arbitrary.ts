@@ -16,7 +16,7 @@ import fc, { type Arbitrary } from 'fast-check';
 import { createItem } from '../../../apps/mobile/src/data/foods/item-status';
 import {
   AMOUNT_LIMITS,
-  NAME_MAX_LENGTH as FOOD_NAME_MAX_LENGTH,
+  FOOD_NAME_MAX_LENGTH,
   SERVING_LABEL_MAX_LENGTH,
 } from '../../../apps/mobile/src/data/foods/limits';
 import { calculateUserServing } from '../../../apps/mobile/src/data/foods/user-food';

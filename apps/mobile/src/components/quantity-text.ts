@@ -1,12 +1,9 @@
 import {
-  parseQuantity,
+  MINUTES_PER_HOUR,
   roundToDecimals,
-  type GlucoseUnit,
   type ParsedQuantity,
   type QuantityName,
 } from '@miqdar/clinical';
-import { isBlank } from '@miqdar/text';
-import { NEVER, nullable, pipe, string, transform, type ZodMiniType } from 'zod/mini';
 import type { Translate } from '../i18n';
 
 /** Formats a dose with the word in full, such as "0.5 units". */
@@ -18,6 +15,13 @@ export function formatUnits(insulinUnits: number, t: Translate): string {
 export function formatGrams(grams: number, t: Translate): string {
   const count = roundToDecimals(grams, 2);
   return `${count} ${t('quantity.gramsWord', { count })}`;
+}
+
+/** Formats a duration, such as "4.5 hours". */
+export function formatHours(durationMinutes: number, t: Translate): string {
+  return t('profile.duration.hours', {
+    count: roundToDecimals(durationMinutes / MINUTES_PER_HOUR, 2),
+  });
 }
 
 /** Returns the user's message for a value that is not valid, where an empty one is missing. */
@@ -39,38 +43,4 @@ export function getQuantityError(
         max: parsed.max,
       });
   }
-}
-
-/** The form schema of a required quantity: typed text in, stored value out. */
-export function createQuantitySchema(
-  name: QuantityName,
-  unit: GlucoseUnit,
-  t: Translate,
-): ZodMiniType<number, string> {
-  return pipe(
-    string(),
-    transform((text, context) => {
-      const parsed = parseQuantity(name, text, unit);
-      if (parsed.kind === 'valid') return parsed.value;
-      context.issues.push({
-        code: 'custom',
-        input: text,
-        message: getQuantityError(name, parsed, t),
-      });
-      return NEVER;
-    }),
-  );
-}
-
-/** The form schema of an optional quantity, whose empty text gives null. */
-export function createOptionalQuantitySchema(
-  name: QuantityName,
-  unit: GlucoseUnit,
-  t: Translate,
-): ZodMiniType<number | null, string> {
-  const nullableTextSchema = pipe(
-    string(),
-    transform((text) => (isBlank(text) ? null : text)),
-  );
-  return pipe(nullableTextSchema, nullable(createQuantitySchema(name, unit, t)));
 }

@@ -1,10 +1,10 @@
-import type { MinuteRange } from '@miqdar/clinical';
+import { MINUTES_PER_HOUR, type MinuteRange } from '@miqdar/clinical';
 import { formatDate } from './format-date';
 import type { Translator } from './translator';
 
 export function getMinuteOfDay(timeMs: number): number {
   const date = new Date(timeMs);
-  return date.getHours() * 60 + date.getMinutes();
+  return date.getHours() * MINUTES_PER_HOUR + date.getMinutes();
 }
 
 /** Returns `minuteOfDay` as a time on a fixed date that has no clock change. */

@@ -1,5 +1,6 @@
 import {
   formatQuantity,
+  MINUTES_PER_HOUR,
   resolveRaiseFactor,
   roundToDecimals,
   type FactorName,
@@ -7,7 +8,6 @@ import {
   type QuantityName,
   type RatioPeriod,
 } from '@miqdar/clinical';
-import { minutesInHour } from 'date-fns/constants';
 import type { UnitSettings } from '../../data/backup/backup-format';
 import type { Profile } from '../../database/schema';
 import {
@@ -106,7 +106,7 @@ function listProfileValues(
     },
     createQuantityValue(
       'insulinDurationHours',
-      profile.insulinDurationMinutes / minutesInHour,
+      profile.insulinDurationMinutes / MINUTES_PER_HOUR,
       unit,
       { label: t('profile.duration.title'), unitLabel: t('profile.duration.unit') },
     ),

@@ -10,7 +10,7 @@ import {
 import { deleteProfile, upsertProfile } from '../profile/repository';
 import { updateSettings } from '../settings/repository';
 import { isAmbiguousName } from './merge-profiles';
-import type { ProgressListener } from './progress';
+import type { ProgressListener } from '../progress';
 import type { PersonPlan, RecordChanges, RestorePlan } from './restore-plan';
 import { upsertRows } from './upsert-rows';
 

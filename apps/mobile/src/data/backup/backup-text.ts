@@ -6,7 +6,7 @@ import {
   MAX_BACKUP_BYTES,
   type Backup,
 } from './backup-format';
-import type { ProgressListener } from './progress';
+import type { ProgressListener } from '../progress';
 import { validateBackup } from './validate-backup';
 
 const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;

@@ -4,10 +4,11 @@ import {
   getTargetOrderErrors,
   GLUCOSE_UNITS,
   isValidStoredValue,
+  MINUTES_PER_HOUR,
   validateRatioPeriod,
   type QuantityName,
 } from '@miqdar/clinical';
-import { maxTime, minutesInHour } from 'date-fns/constants';
+import { maxTime } from 'date-fns/constants';
 import {
   array,
   enum as enumeration,
@@ -69,7 +70,7 @@ export const profileSchema: ZodMiniType<Profile> = object({
   targetHigh: createStoredValueSchema('targetHigh'),
   doseIncrementUnits: literal(DOSE_INCREMENTS),
   insulinDurationMinutes: number().check(
-    refine((minutes) => isValidStoredValue('insulinDurationHours', minutes / minutesInHour)),
+    refine((minutes) => isValidStoredValue('insulinDurationHours', minutes / MINUTES_PER_HOUR)),
   ),
   doctorLowCarbsG: nullable(createStoredValueSchema('doctorLowCarbs')),
   ratioPeriods: ratioPeriodsSchema,

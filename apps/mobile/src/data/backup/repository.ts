@@ -1,5 +1,4 @@
-import { count } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { countRows } from '../../database/count-rows';
 import type { Transaction } from '../../database/database';
 import {
   bookmarks,
@@ -14,7 +13,7 @@ import { findSavedMeals, findUserFoods } from '../foods/repository';
 import { findProfiles } from '../profile/repository';
 import { findSettings } from '../settings/repository';
 import type { Backup, SectionName } from './backup-format';
-import { runInSteps, type ProgressListener } from './progress';
+import { runInSteps, type ProgressListener } from '../progress';
 
 export type RecordCounts = Record<SectionName, number>;
 export type EntryVersion = Pick<LogEntry, 'id' | 'profileId' | 'updatedAt'>;
@@ -91,9 +90,4 @@ async function readEntryPages<Row>(
     },
   );
   return rows;
-}
-
-async function countRows(transaction: Transaction, table: SQLiteTable): Promise<number> {
-  const row = await transaction.select({ rowCount: count() }).from(table).get();
-  return row?.rowCount ?? 0;
 }

@@ -13,7 +13,7 @@ import {
   type Backup,
 } from './backup-format';
 import { parseBackup, serializeBackup } from './backup-text';
-import { scaleProgress, type ProgressListener } from './progress';
+import { scaleProgress, type ProgressListener } from '../progress';
 import { findAllEntries, findDataWithoutEntries, findEntryVersions } from './repository';
 import { createRestorePlan, type RestorePlan } from './restore-plan';
 

@@ -2,7 +2,7 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import { alias, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Transaction } from '../../database/database';
 import { splitIntoBatches } from '../../database/insert-rows';
-import { runInSteps, type ProgressListener } from './progress';
+import { runInSteps, type ProgressListener } from '../progress';
 
 type Row = Record<string, unknown>;
 type BatchWriter = { rowCount: number; writeRows: (rows: Row[]) => Promise<unknown> };

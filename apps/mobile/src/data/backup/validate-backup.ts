@@ -8,7 +8,7 @@ import {
   type Backup,
   type SectionName,
 } from './backup-format';
-import { runInSteps, type ProgressListener } from './progress';
+import { runInSteps, type ProgressListener } from '../progress';
 import {
   bookmarkSchema,
   entrySchema,

@@ -1,7 +1,8 @@
-import { and, count, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { countRows } from '../../database/count-rows';
 import type { Transaction } from '../../database/database';
 import { logEntries, type LogEntry } from '../../database/schema';
-import { runInSteps, type ProgressListener } from '../backup/progress';
+import { runInSteps, type ProgressListener } from '../progress';
 import type { TimeRange } from '../log/local-days';
 
 export type ExportedEntry = Omit<LogEntry, 'id' | 'profileId' | 'createdAt' | 'updatedAt'>;
@@ -9,16 +10,8 @@ export type ExportedEntry = Omit<LogEntry, 'id' | 'profileId' | 'createdAt' | 'u
 /** A null `range` selects the person's whole log. */
 export type EntrySelection = { profileId: string; range: TimeRange | null };
 
-export async function countEntries(
-  transaction: Transaction,
-  selection: EntrySelection,
-): Promise<number> {
-  const row = await transaction
-    .select({ entryCount: count() })
-    .from(logEntries)
-    .where(createCondition(selection))
-    .get();
-  return row?.entryCount ?? 0;
+export function countEntries(transaction: Transaction, selection: EntrySelection): Promise<number> {
+  return countRows(transaction, logEntries, createCondition(selection));
 }
 
 /** Passes the selected entries to `onPage`, oldest first, and lets the screen draw between pages. */

@@ -1,4 +1,5 @@
 import type { Feed } from '@miqdar/api-contract';
+import { MINUTE_MS } from '@miqdar/clinical';
 import { Mutex } from 'async-mutex';
 import { isAxiosError } from 'axios';
 import { fetchFeedPage } from '../../api/feed-client';
@@ -12,7 +13,7 @@ import { findFeedMeta, updateLastSyncAt, upsertFeedMeta } from './meta-repositor
 import { feedChanged, syncFailed, syncStarted, syncSucceeded } from './slice';
 import { applyFeedVideos } from './video-repository';
 
-export const SYNC_INTERVAL_MS = 15 * 60_000;
+export const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
 export type SyncResult =
   { kind: 'synced' | 'failed' | 'cancelled' } | { kind: 'throttled'; lastSyncAt: number };

@@ -1,5 +1,6 @@
 import type { ContentLanguage, FeedVideo } from '@miqdar/api-contract';
-import { count, desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
+import { countRows } from '../../database/count-rows';
 import type { Transaction } from '../../database/database';
 import { insertRows, splitIntoBatches } from '../../database/insert-rows';
 import { videos, type Video } from '../../database/schema';
@@ -17,9 +18,8 @@ export async function findVideos(
     .orderBy(desc(videos.publishedAt), desc(videos.id));
 }
 
-export async function countVideos(transaction: Transaction): Promise<number> {
-  const [row] = await transaction.select({ videoCount: count() }).from(videos);
-  return row?.videoCount ?? 0;
+export function countVideos(transaction: Transaction): Promise<number> {
+  return countRows(transaction, videos);
 }
 
 export async function findVideo(transaction: Transaction, id: string): Promise<Video | null> {

@@ -12,6 +12,6 @@ export const AMOUNT_LIMITS = {
 
 export type AmountName = keyof typeof AMOUNT_LIMITS;
 
-export const NAME_MAX_LENGTH = 60;
+export const FOOD_NAME_MAX_LENGTH = 60;
 export const SERVING_LABEL_MAX_LENGTH = 30;
 export const RECENT_FOOD_MAX_COUNT = 5;

@@ -1,4 +1,5 @@
 import { canWeighFood } from '@miqdar/food-catalog';
+import { maxTime } from 'date-fns/constants';
 import {
   array,
   boolean,
@@ -20,13 +21,11 @@ import {
 import type { FavoriteFood, SavedMeal, UserFood } from '../../database/schema';
 import {
   AMOUNT_LIMITS,
-  NAME_MAX_LENGTH,
+  FOOD_NAME_MAX_LENGTH,
   SERVING_LABEL_MAX_LENGTH,
   type AmountName,
 } from './limits';
 import { calculateUserServing } from './user-food';
-
-const MAX_DATE_MS = 8.64e15;
 
 // An aborting check keeps a refused value from reaching calculateUserServing, which would throw.
 const ABORT = { abort: true };
@@ -37,10 +36,10 @@ function createAmountSchema(name: AmountName): ZodMiniType<number> {
 }
 
 const nonnegativeSchema = number().check(gte(0));
-const nameSchema = string().check(minLength(1), maxLength(NAME_MAX_LENGTH));
+const nameSchema = string().check(minLength(1), maxLength(FOOD_NAME_MAX_LENGTH));
 const recordFields = {
   id: string().check(minLength(1)),
-  updatedAt: int().check(gte(0), lte(MAX_DATE_MS)),
+  updatedAt: int().check(gte(0), lte(maxTime)),
 };
 
 const itemSchema = object({

@@ -1,4 +1,4 @@
-import { DEFAULT_DOSE_INCREMENT, LIMITS } from '@miqdar/clinical';
+import { DEFAULT_DOSE_INCREMENT, LIMITS, MINUTES_PER_HOUR } from '@miqdar/clinical';
 import type { Profile } from '../../database/schema';
 
 export function createProfile(id: string, nowMs: number): Profile {
@@ -14,7 +14,7 @@ export function createProfile(id: string, nowMs: number): Profile {
     targetDefault: LIMITS.targetDefault.defaultValue,
     targetHigh: LIMITS.targetHigh.defaultValue,
     doseIncrementUnits: DEFAULT_DOSE_INCREMENT,
-    insulinDurationMinutes: LIMITS.insulinDurationHours.defaultValue * 60,
+    insulinDurationMinutes: LIMITS.insulinDurationHours.defaultValue * MINUTES_PER_HOUR,
     doctorLowCarbsG: null,
     ratioPeriods: [],
     emergencyContacts: [],

@@ -22,7 +22,8 @@ export function selectDisplayedProfileName(state: RootState): string | null {
   return state.profiles.length > 1 ? selectActiveProfile(state).name : null;
 }
 
-export const selectTargetRange = createSelector([selectActiveProfile], (profile): TargetRange => ({
-  targetLowMgdl: profile.targetLow,
-  targetHighMgdl: profile.targetHigh,
-}));
+export function getTargetRange({ targetLow, targetHigh }: Profile): TargetRange {
+  return { targetLowMgdl: targetLow, targetHighMgdl: targetHigh };
+}
+
+export const selectTargetRange = createSelector([selectActiveProfile], getTargetRange);

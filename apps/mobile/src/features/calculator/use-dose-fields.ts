@@ -1,5 +1,5 @@
 import { formatGlucose, formatQuantity, isValidTarget, type MeterLimit } from '@miqdar/clinical';
-import { getGlucoseError } from '../../components/glucose-field';
+import { getGlucoseError } from '../../components/glucose-text';
 import { getQuantityError } from '../../components/quantity-text';
 import {
   activeInsulinTyped,

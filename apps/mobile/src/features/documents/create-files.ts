@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../../data/backup/progress';
+import type { ProgressListener } from '../../data/progress';
 import { readEntryPages, type ExportedEntry } from '../../data/documents/repository';
 import { selectActiveProfile } from '../../data/profile/selectors';
 import { selectGlucoseUnit } from '../../data/settings/slice';

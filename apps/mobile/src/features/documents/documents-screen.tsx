@@ -6,7 +6,7 @@ import { useTranslation } from '../../i18n';
 import { Card, Icon, navigateBack, Screen, ScreenBody, Text, Touchable } from '../../ui';
 import { DOCUMENT_KINDS } from './document-kinds';
 import { DocumentPreview } from './document-preview';
-import { PrivacyNote } from './file-contents';
+import { PrivacyNote } from './privacy-note';
 
 const ROUTES = {
   report: '/export/report',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ProfileNameBadge } from '../../components/profile-name-badge';
-import type { ProgressListener } from '../../data/backup/progress';
+import type { ProgressListener } from '../../data/progress';
 import { useTranslation, type Language } from '../../i18n';
 import {
   Banner,
@@ -16,9 +16,10 @@ import {
 } from '../../ui';
 import { createLogCsv, createReport } from './create-files';
 import { CSV_PERIODS, REPORT_PERIODS, type ExportPeriod } from './export-periods';
-import { FileContentsCard, PrivacyNote } from './file-contents';
+import { FileContentsCard } from './file-contents-card';
 import { LanguageField } from './language-field';
 import { MissingNameBanner } from './missing-name-banner';
+import { PrivacyNote } from './privacy-note';
 import { ShareFooter } from './share-footer';
 import { useEntryCounts } from './use-entry-counts';
 import type { FileCreator } from './use-file-sharing';

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { scaleProgress, type ProgressListener } from '../../data/backup/progress';
+import { scaleProgress, type ProgressListener } from '../../data/progress';
 import { useAppDispatch } from '../../data/hooks';
 import type { AppThunk } from '../../data/state';
 import type { PdfDocument, TextFile } from '../../services/files';

@@ -29,7 +29,7 @@ export function createAmountSchema(name: AmountName, t: Translate): ZodMiniType<
   );
 }
 
-export function createNameSchema(t: Translate): ZodMiniType<string, string> {
+export function createFoodNameSchema(t: Translate): ZodMiniType<string, string> {
   return string().check(
     trim(),
     refine((name) => !isBlank(name), t('foods.errors.emptyName')),

@@ -20,7 +20,7 @@ const SEPARATOR = ' · ';
 const NO_BREAK_SPACE = '\u00a0';
 const REGIONAL_DATASET = 'arab-dishes';
 
-export function formatGrams(value: number, t: Translate): string {
+export function formatShortGrams(value: number, t: Translate): string {
   return `${value}${NO_BREAK_SPACE}${t('quantity.gramsSymbol')}`;
 }
 
@@ -29,7 +29,7 @@ export function formatPoints(carbsG: number, exchangeGrams: number): string {
 }
 
 export function formatPortionWeight(food: DescribedFood, portion: Portion, t: Translate): string {
-  const weight = formatGrams(calculatePortionWeight(food, portion), t);
+  const weight = formatShortGrams(calculatePortionWeight(food, portion), t);
   const isApproximate = portion.kind === 'servings' && food.servingReference !== undefined;
   return isApproximate ? `${t('foods.approximately')}${NO_BREAK_SPACE}${weight}` : weight;
 }

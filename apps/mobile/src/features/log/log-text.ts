@@ -6,10 +6,11 @@ import {
   type TargetRange,
 } from '@miqdar/clinical';
 import { isSameYear } from 'date-fns/isSameYear';
+import { formatGlucoseRange } from '../../components/glucose-text';
 import { formatUnits } from '../../components/quantity-text';
 import { getDayStartMs, type TimeRange } from '../../data/log/local-days';
 import type { LogEntry } from '../../database/schema';
-import { formatDate, isolateLtr, type Language, type Translate, type Translator } from '../../i18n';
+import { formatDate, type Language, type Translate, type Translator } from '../../i18n';
 
 export const MISSING_VALUE = '–';
 
@@ -28,8 +29,7 @@ export function formatPeriod({ startMs, endMs }: TimeRange, language: Language):
 }
 
 export function formatTargetRange(targetRange: TargetRange, unit: GlucoseUnit): string {
-  const { targetLowMgdl, targetHighMgdl } = targetRange;
-  return isolateLtr(`${formatGlucose(targetLowMgdl, unit)}–${formatGlucose(targetHighMgdl, unit)}`);
+  return formatGlucoseRange(targetRange.targetLowMgdl, targetRange.targetHighMgdl, unit);
 }
 
 type QuantityPhrases = { glucose?: string; carbs?: string; insulin?: string };

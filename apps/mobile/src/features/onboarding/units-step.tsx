@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { object } from 'zod/mini';
-import { createQuantitySchema } from '../../components/quantity-text';
+import { createQuantitySchema } from '../../components/quantity-schema';
 import { translators, useTranslation } from '../../i18n';
 import { Button, Card, Icon, NumberField, Text, Touchable, useFormField } from '../../ui';
 import { StepScreen } from './step-screen';

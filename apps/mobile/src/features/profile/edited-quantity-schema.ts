@@ -5,7 +5,7 @@ import {
   type QuantityName,
 } from '@miqdar/clinical';
 import { pipe, transform, type ZodMiniType } from 'zod/mini';
-import { createQuantitySchema } from '../../components/quantity-text';
+import { createQuantitySchema } from '../../components/quantity-schema';
 import type { Translate } from '../../i18n';
 
 /** A field that still shows the rounded `savedValue` gives back the unrounded one. */

@@ -1,25 +1,29 @@
-import { formatQuantity, roundToDecimals, type DoseIncrement } from '@miqdar/clinical';
+import {
+  formatQuantity,
+  MINUTES_PER_HOUR,
+  roundToDecimals,
+  type DoseIncrement,
+} from '@miqdar/clinical';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { formatGlucoseRange } from '../../components/glucose-text';
 import { ProfileNameBadge } from '../../components/profile-name-badge';
-import { QuantitySheet } from '../../components/quantity-sheet';
 import {
   createOptionalQuantitySchema,
   createQuantitySchema,
-  formatGrams,
-} from '../../components/quantity-text';
+} from '../../components/quantity-schema';
+import { QuantitySheet } from '../../components/quantity-sheet';
+import { formatGrams, formatHours } from '../../components/quantity-text';
 import { SavedChoiceField } from '../../components/saved-choice-field';
 import { useAppDispatch, useAppSelector } from '../../data/hooks';
 import { selectActiveProfile } from '../../data/profile/selectors';
 import { saveProfile, type ProfileChanges } from '../../data/profile/thunks';
 import { selectGlucoseUnit } from '../../data/settings/slice';
-import { isolateLtr, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Card, ListGroup, ListRow, navigateBack, Screen, ScreenBody } from '../../ui';
 import { FactorsCard } from './factors-card';
 import { PersonSection } from './person-section';
 import { TargetsSheet } from './targets-sheet';
-
-const MINUTES_PER_HOUR = 60;
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,9 +40,7 @@ export function ProfileScreen(): ReactNode {
   const periodCount = profile.ratioPeriods.length;
   const targetsSummary = t('profile.targets.summary', {
     target: formatQuantity('targetDefault', profile.targetDefault, unit),
-    range: isolateLtr(
-      `${formatQuantity('targetLow', profile.targetLow, unit)}–${formatQuantity('targetHigh', profile.targetHigh, unit)}`,
-    ),
+    range: formatGlucoseRange(profile.targetLow, profile.targetHigh, unit),
     unit: t(`glucose.units.${unit}`),
   });
 
@@ -66,7 +68,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             icon="timer"
             title={t('profile.duration.title')}
-            subtitle={t('profile.duration.hours', { count: durationHours })}
+            subtitle={formatHours(profile.insulinDurationMinutes, t)}
             onPress={() => setOpenSheet('duration')}
           />
           <ListRow

@@ -6,7 +6,7 @@ import { selectPreferences, THEME_PREFERENCES } from '../../data/preferences/sli
 import { changeLanguage, changeTheme } from '../../data/preferences/thunks';
 import { selectGlucoseUnit } from '../../data/settings/slice';
 import { changeSettings } from '../../data/settings/thunks';
-import { LANGUAGE_NAMES, LANGUAGES, useTranslation } from '../../i18n';
+import { LANGUAGE_OPTIONS, useTranslation } from '../../i18n';
 import { Card } from '../../ui';
 
 export function DisplayCard(): ReactNode {
@@ -19,11 +19,7 @@ export function DisplayCard(): ReactNode {
     <Card className="gap-gap">
       <SavedChoiceField
         label={t('settings.language')}
-        options={LANGUAGES.map((language) => ({
-          value: language,
-          label: LANGUAGE_NAMES[language],
-          language,
-        }))}
+        options={LANGUAGE_OPTIONS}
         value={preferences.language}
         onSave={(language) => dispatch(changeLanguage(language))}
       />

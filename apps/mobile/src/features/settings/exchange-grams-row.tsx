@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { createQuantitySchema } from '../../components/quantity-schema';
 import { QuantitySheet } from '../../components/quantity-sheet';
-import { createQuantitySchema, formatGrams } from '../../components/quantity-text';
+import { formatGrams } from '../../components/quantity-text';
 import { useAppDispatch, useAppSelector } from '../../data/hooks';
 import { selectExchangeGrams, selectGlucoseUnit } from '../../data/settings/slice';
 import { changeSettings } from '../../data/settings/thunks';

@@ -4,13 +4,12 @@ import {
   formatGlucose,
   getGlucoseWarning,
   paginateDoseColumns,
-  roundToDecimals,
   THRESHOLDS,
   type DoseColumn,
   type DoseRow,
   type DoseTables,
 } from '@miqdar/clinical';
-import { formatUnits } from '../../../components/quantity-text';
+import { formatHours, formatUnits } from '../../../components/quantity-text';
 import { formatMinuteRange, isolateLtr, type Translate } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
 
@@ -119,9 +118,7 @@ function createCorrectionTable(
 ): DoseTableView {
   const { t, profile, unit } = context;
   const formatValue = (valueMgdl: number): string => formatGlucose(valueMgdl, unit);
-  const duration = t('profile.duration.hours', {
-    count: roundToDecimals(profile.insulinDurationMinutes / 60, 2),
-  });
+  const duration = formatHours(profile.insulinDurationMinutes, t);
   const lowRange = t('log.statistics.under', {
     value: formatValue(findLowLimitMgdl(profile.targetLow, unit)),
   });

@@ -1,17 +1,9 @@
-import {
-  formatGlucose,
-  formatQuantity,
-  resolveRaiseFactor,
-  roundToDecimals,
-  type FactorName,
-} from '@miqdar/clinical';
+import { FACTOR_NAMES, formatGlucose, formatQuantity, resolveRaiseFactor } from '@miqdar/clinical';
 import { getFactorUnit } from '../../../components/factor-text';
-import { formatGrams, formatUnits } from '../../../components/quantity-text';
+import { formatGlucoseRange } from '../../../components/glucose-text';
+import { formatGrams, formatHours, formatUnits } from '../../../components/quantity-text';
 import { formatMinuteRange } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
-import { formatGlucoseRange } from './report-text';
-
-const COLUMN_NAMES: FactorName[] = ['carbRatio', 'isf', 'raiseFactor'];
 
 export type FactorsView = {
   columns: { label: string; unit: string }[];
@@ -37,14 +29,14 @@ export function createFactorsView(context: DocumentContext): FactorsView {
       isf,
       raiseFactor: resolveRaiseFactor({ ...profile, carbRatio, isf }),
     };
-    return COLUMN_NAMES.map((name) => {
+    return FACTOR_NAMES.map((name) => {
       const value = factors[name];
       return value === null ? t('profile.notSet') : formatQuantity(name, value, unit);
     });
   }
 
   return {
-    columns: COLUMN_NAMES.map((name) => ({
+    columns: FACTOR_NAMES.map((name) => ({
       label: t(`factors.names.${name}`),
       unit: getFactorUnit(name, unit, t),
     })),
@@ -64,13 +56,12 @@ export function createFactorsView(context: DocumentContext): FactorsView {
   };
 }
 
-function createSettingViews(context: DocumentContext): FactorsView['settings'] {
-  const { t, profile, unit } = context;
+function createSettingViews({ t, profile, unit }: DocumentContext): FactorsView['settings'] {
   const { tdd, doctorLowCarbsG } = profile;
   return [
     {
       label: t('report.targetRange'),
-      value: formatGlucoseRange(profile.targetLow, profile.targetHigh, context),
+      value: formatGlucoseRange(profile.targetLow, profile.targetHigh, unit),
     },
     {
       label: t('profile.targets.targetDefault'),
@@ -83,9 +74,7 @@ function createSettingViews(context: DocumentContext): FactorsView['settings'] {
     { label: t('profile.increment.label'), value: formatUnits(profile.doseIncrementUnits, t) },
     {
       label: t('profile.duration.title'),
-      value: t('profile.duration.hours', {
-        count: roundToDecimals(profile.insulinDurationMinutes / 60, 2),
-      }),
+      value: formatHours(profile.insulinDurationMinutes, t),
     },
     {
       label: t('profile.lowAmount.title'),

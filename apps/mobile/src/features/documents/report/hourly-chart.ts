@@ -5,17 +5,18 @@ import {
   formatGlucose,
   getEntryReading,
   getEntryReadings,
+  MINUTES_PER_HOUR,
   type GlucoseClass,
   type GlucoseUnit,
 } from '@miqdar/clinical';
 import { getPlottedMgdl } from '../../../components/plotted-glucose';
 import type { ExportedEntry } from '../../../data/documents/repository';
+import { getTargetRange } from '../../../data/profile/selectors';
 import { getMinuteOfDay } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
 import { formatHoursAndMinutes } from '../numeric-dates';
 import { CONTENT_WIDTH_PX } from '../print-document';
 import { filterEntriesInSlot, TIME_SLOTS } from './report-days';
-import { getTargetRange } from './report-text';
 
 const CHART_HEIGHT_PX = { min: 200, max: 440 };
 const FACTOR_ROW_HEIGHT_PX = 24;
@@ -95,8 +96,8 @@ export function createChartView(
     markers: entries.flatMap((entry) => {
       const reading = getEntryReading(entry);
       if (reading === null) return [];
-      const glucoseClass = classifyGlucose(reading, getTargetRange(context));
-      const x = getX(getMinuteOfDay(entry.takenAt) / 60);
+      const glucoseClass = classifyGlucose(reading, getTargetRange(context.profile));
+      const x = getX(getMinuteOfDay(entry.takenAt) / MINUTES_PER_HOUR);
       return [
         { x, y: getY(getPlottedMgdl(reading)), glucoseClass, path: CLASS_MARKERS[glucoseClass] },
       ];

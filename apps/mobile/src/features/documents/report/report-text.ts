@@ -3,10 +3,9 @@ import {
   formatGlucose,
   getEntryReading,
   type GlucoseClass,
-  type TargetRange,
 } from '@miqdar/clinical';
 import type { ExportedEntry } from '../../../data/documents/repository';
-import { formatDate, isolateLtr, type Language } from '../../../i18n';
+import { formatDate, type Language } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
 
 export const MISSING_VALUE = '–';
@@ -21,17 +20,13 @@ const CLASS_MARKS: Record<GlucoseClass, string> = {
 
 export type ReadingView = { value: string; glucoseClass: GlucoseClass; mark: string };
 
-export function getTargetRange({ profile }: DocumentContext): TargetRange {
-  return { targetLowMgdl: profile.targetLow, targetHighMgdl: profile.targetHigh };
-}
-
 export function createReadingView(
   entry: ExportedEntry,
   context: DocumentContext,
 ): ReadingView | null {
   const reading = getEntryReading(entry);
   if (reading === null) return null;
-  const glucoseClass = classifyGlucose(reading, getTargetRange(context));
+  const glucoseClass = classifyGlucose(reading, getTargetRange(context.profile));
   return {
     value: formatGlucose(reading, context.unit),
     glucoseClass,
@@ -41,14 +36,6 @@ export function createReadingView(
 
 export function formatOptionalGlucose(valueMgdl: number | null, { unit }: DocumentContext): string {
   return valueMgdl === null ? MISSING_VALUE : formatGlucose(valueMgdl, unit);
-}
-
-export function formatGlucoseRange(
-  minMgdl: number,
-  maxMgdl: number,
-  { unit }: DocumentContext,
-): string {
-  return isolateLtr(`${formatGlucose(minMgdl, unit)}–${formatGlucose(maxMgdl, unit)}`);
 }
 
 export function formatWeekdayAndDate(timeMs: number, language: Language): string {

@@ -16,16 +16,13 @@ import {
   type GlucoseStatistics,
   type ValueRange,
 } from '@miqdar/clinical';
+import { formatGlucoseRange } from '../../../components/glucose-text';
 import type { ExportedEntry } from '../../../data/documents/repository';
+import { getTargetRange } from '../../../data/profile/selectors';
 import { LOG_CONTEXTS } from '../../../database/schema';
 import type { DocumentContext } from '../document-context';
 import type { ReportDay } from './report-days';
-import {
-  formatGlucoseRange,
-  formatOptionalGlucose,
-  getTargetRange,
-  MISSING_VALUE,
-} from './report-text';
+import { formatOptionalGlucose, MISSING_VALUE } from './report-text';
 
 type FigureView = { label: string; value: string; unit: string; caption: string };
 type ClassView = {
@@ -45,7 +42,10 @@ export function createSummaryView(
   context: DocumentContext,
 ): SummaryView {
   const { t } = context;
-  const statistics = calculateGlucoseStatistics(getEntryReadings(entries), getTargetRange(context));
+  const statistics = calculateGlucoseStatistics(
+    getEntryReadings(entries),
+    getTargetRange(context.profile),
+  );
   // The last day is today, whose unfinished totals would lower the averages.
   const dailyTotals = days.slice(0, -1).map(({ totals }) => totals);
 
@@ -122,7 +122,7 @@ function createClassViews(
   context: DocumentContext,
 ): ClassView[] {
   const ranges = groupIntoRanges(listMeterValues(context.unit), (valueMgdl) =>
-    classifyGlucose(valueMgdl, getTargetRange(context)),
+    classifyGlucose(valueMgdl, getTargetRange(context.profile)),
   );
   return [...GLUCOSE_CLASSES].reverse().map((glucoseClass) => ({
     glucoseClass,
@@ -143,5 +143,5 @@ function formatClassRange(
     return t('log.statistics.under', { value: formatGlucose(THRESHOLDS.severeLowMgdl, unit) });
   if (glucoseClass === 'veryHigh')
     return t('log.statistics.over', { value: formatGlucose(THRESHOLDS.ketoneCheckMgdl, unit) });
-  return range === undefined ? MISSING_VALUE : formatGlucoseRange(range.min, range.max, context);
+  return range === undefined ? MISSING_VALUE : formatGlucoseRange(range.min, range.max, unit);
 }

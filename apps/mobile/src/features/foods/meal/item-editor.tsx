@@ -8,7 +8,7 @@ import type { FoodItem } from '../../../database/schema';
 import { isolateText, useTranslation } from '../../../i18n';
 import { Banner, Button, ConfirmDialog } from '../../../ui';
 import { ButtonRow } from '../button-row';
-import { describePortion, formatGrams } from '../food-text';
+import { describePortion, formatShortGrams } from '../food-text';
 import { PortionSheet } from '../portion/portion-sheet';
 
 type ItemEditorProps = {
@@ -51,7 +51,7 @@ export function ItemEditor({ item, onUpdate, onRemove, onClose }: ItemEditorProp
             title={t('foods.review.changed')}
             description={t('foods.review.previousFigures', {
               portion: describePortion(item.food, item.portion, translator),
-              carbs: formatGrams(calculateMealCarbs([item]), t),
+              carbs: formatShortGrams(calculateMealCarbs([item]), t),
             })}
           />
         )

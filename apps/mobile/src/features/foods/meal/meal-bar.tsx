@@ -5,7 +5,7 @@ import { selectMealCarbs } from '../../../data/dose-draft/meal-thunks';
 import { useAppSelector } from '../../../data/hooks';
 import { useTranslation } from '../../../i18n';
 import { Icon, Text, Touchable } from '../../../ui';
-import { formatGrams } from '../food-text';
+import { formatShortGrams } from '../food-text';
 
 export function MealBar(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function MealBar(): ReactNode {
 
   const summary = t('foods.meal.summary', {
     foods: t('foods.foodCount', { count: itemCount }),
-    carbs: carbsG === null ? t('foods.review.badge') : formatGrams(carbsG, t),
+    carbs: carbsG === null ? t('foods.review.badge') : formatShortGrams(carbsG, t),
   });
 
   return (

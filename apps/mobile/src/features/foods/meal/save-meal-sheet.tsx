@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { object } from 'zod/mini';
 import { mealChanged, selectMealItems, selectMealName } from '../../../data/dose-draft/meal-slice';
-import { NAME_MAX_LENGTH } from '../../../data/foods/limits';
+import { FOOD_NAME_MAX_LENGTH } from '../../../data/foods/limits';
 import { selectSavedMeals } from '../../../data/foods/slice';
 import { saveMeal } from '../../../data/foods/thunks';
 import { useAppDispatch, useAppSelector } from '../../../data/hooks';
 import { useTranslation } from '../../../i18n';
 import { FormSheet, TextField, useFormField } from '../../../ui';
-import { createNameSchema } from '../field-rules';
+import { createFoodNameSchema } from '../field-rules';
 
 export function SaveMealSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function SaveMealSheet({ onClose }: { onClose: () => void }): ReactNode {
   const initialName = useAppSelector(selectMealName);
   const form = useForm({
     defaultValues: { name: initialName },
-    resolver: zodResolver(object({ name: createNameSchema(t) })),
+    resolver: zodResolver(object({ name: createFoodNameSchema(t) })),
   });
 
   async function saveNamedMeal({ name }: { name: string }): Promise<void> {
@@ -50,7 +50,7 @@ function MealNameField({ control }: { control: Control<{ name: string }> }): Rea
       label={t('foods.savedMeals.name')}
       placeholder={t('foods.savedMeals.namePlaceholder')}
       hint={isNameTaken ? t('foods.savedMeals.replaceHint') : undefined}
-      maxLength={NAME_MAX_LENGTH}
+      maxLength={FOOD_NAME_MAX_LENGTH}
       returnKeyType="done"
       {...nameField}
     />

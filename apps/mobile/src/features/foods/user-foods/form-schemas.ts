@@ -23,7 +23,7 @@ import type { UserFoodFields } from '../../../data/foods/thunks';
 import { calculateUserServing } from '../../../data/foods/user-food';
 import type { FoodItem, UserFoodDefinition } from '../../../database/schema';
 import type { Translate } from '../../../i18n';
-import { createAmountSchema, createNameSchema } from '../field-rules';
+import { createAmountSchema, createFoodNameSchema } from '../field-rules';
 
 export type LabelValues = {
   kind: 'label';
@@ -110,7 +110,7 @@ export function createFormSchema(
   t: Translate,
 ): ZodMiniType<UserFoodFields, FormValues> {
   return object({
-    name: createNameSchema(t),
+    name: createFoodNameSchema(t),
     category: string(),
     servingLabel: string().check(trim()),
     definition: definitionSchema,

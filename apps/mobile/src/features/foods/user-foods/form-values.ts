@@ -1,4 +1,4 @@
-import { NAME_MAX_LENGTH } from '../../../data/foods/limits';
+import { FOOD_NAME_MAX_LENGTH } from '../../../data/foods/limits';
 import type { UserFood, UserFoodDefinition } from '../../../database/schema';
 import type { FormValues } from './form-schemas';
 
@@ -11,7 +11,7 @@ const EMPTY_YIELD = {
 } as const;
 
 export function createEmptyValues(kind: UserFoodDefinition['kind'], name: string): FormValues {
-  const commonValues = { name: name.trim().slice(0, NAME_MAX_LENGTH), servingLabel: '' };
+  const commonValues = { name: name.trim().slice(0, FOOD_NAME_MAX_LENGTH), servingLabel: '' };
   return kind === 'label'
     ? {
         ...commonValues,

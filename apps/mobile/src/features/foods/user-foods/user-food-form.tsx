@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { NAME_MAX_LENGTH, SERVING_LABEL_MAX_LENGTH } from '../../../data/foods/limits';
+import { FOOD_NAME_MAX_LENGTH, SERVING_LABEL_MAX_LENGTH } from '../../../data/foods/limits';
 import { isolateText, useTranslation } from '../../../i18n';
 import {
   Card,
@@ -78,7 +78,11 @@ export function UserFoodForm({ title, defaultValues, foodId }: UserFoodFormProps
           }
         >
           <Card>
-            <TextField label={t('foods.form.name')} maxLength={NAME_MAX_LENGTH} {...nameField} />
+            <TextField
+              label={t('foods.form.name')}
+              maxLength={FOOD_NAME_MAX_LENGTH}
+              {...nameField}
+            />
           </Card>
           {defaultValues.definition.kind === 'label' ? (
             <LabelFields control={control} />

@@ -9,7 +9,7 @@ import {
 } from '@miqdar/clinical';
 import { isBlank } from '@miqdar/text';
 import { custom, pipe, transform, type ZodMiniType } from 'zod/mini';
-import { getGlucoseError } from '../../../components/glucose-field';
+import { getGlucoseError } from '../../../components/glucose-text';
 import { getQuantityError } from '../../../components/quantity-text';
 import type { EntryFields } from '../../../data/log/thunks';
 import { NOTE_MAX_LENGTH } from '../../../database/schema';

@@ -5,7 +5,7 @@ import {
   parseGlucose,
   type GlucoseWarning,
 } from '@miqdar/clinical';
-import { getGlucoseError } from '../../../components/glucose-field';
+import { getGlucoseError } from '../../../components/glucose-text';
 import { useIsTyping } from '../../../components/use-is-typing';
 import { useAppSelector } from '../../../data/hooks';
 import { selectTargetRange } from '../../../data/profile/selectors';
