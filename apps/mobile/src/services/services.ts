@@ -24,6 +24,7 @@ export type LayoutDirection = {
   isRtl: () => boolean;
   /** Stores the direction, which takes effect at the next launch or `reloadApp`. */
   setRtl: (isRtl: boolean) => void;
+  /** Resolves only when the reload does not happen. */
   reloadApp: () => Promise<void>;
 };
 

@@ -15,6 +15,8 @@ import { deviceFiles } from './files';
 import { openDeviceSqlConnection } from './sql-connection';
 import { startSystemTimer } from './system-timer';
 
+const RELOAD_TIMEOUT_MS = 5000;
+
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   save: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
@@ -35,7 +37,12 @@ const layoutDirection: LayoutDirection = {
     I18nManager.allowRTL(isRtl);
     I18nManager.forceRTL(isRtl);
   },
-  reloadApp: () => reloadAppAsync('Layout direction changed'),
+  async reloadApp() {
+    await reloadAppAsync('Layout direction changed');
+    // The reload has only been requested. A caller that continued now would open the database
+    // while this runtime's native modules are being destroyed.
+    await new Promise((resolve) => setTimeout(resolve, RELOAD_TIMEOUT_MS));
+  },
 };
 
 export function createDeviceServices(): Services {
