@@ -92,6 +92,15 @@ export function Select<Value extends string>({
       </View>
       <Touchable
         aria-label={`${accessibilityLabel}: ${selectedLabel}`}
+        // Dropdown's menu is one accessible element, in which VoiceOver cannot reach an option.
+        accessibilityActions={options.map((option) => ({
+          name: option.value,
+          label: option.label,
+        }))}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          const chosenOption = options.find((option) => option.value === actionName);
+          if (chosenOption) onChange(chosenOption.value);
+        }}
         onPress={() => {
           Keyboard.dismiss();
           dropdownRef.current?.open();

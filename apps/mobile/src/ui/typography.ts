@@ -13,7 +13,8 @@ export type FontStyle = { fontFamily: string; fontSize: number; lineHeight: numb
 const SCRIPTS = { ar: 'arabic', en: 'latin' } as const;
 
 const LINE_HEIGHT_RATIOS = {
-  arabic: { text: 1.65, heading: 1.5 },
+  // Phones clip text to its lines, and below 1.6 that cuts the dots under a final ي.
+  arabic: { text: 1.65, heading: 1.6 },
   latin: { text: 1.4, heading: 1.25 },
   mono: { text: 1.4, heading: 1.2 },
 };
