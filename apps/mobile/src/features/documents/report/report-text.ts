@@ -5,6 +5,7 @@ import {
   type GlucoseClass,
 } from '@miqdar/clinical';
 import type { ExportedEntry } from '../../../data/documents/repository';
+import { getTargetRange } from '../../../data/profile/selectors';
 import { formatDate, type Language } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
 
