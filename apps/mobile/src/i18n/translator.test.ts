@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { MINUTE_MS } from '@miqdar/clinical';
 import * as ar from './ar';
 import * as en from './en';
 import { formatAge, formatDate } from './format-date';
@@ -27,7 +28,7 @@ test.each([
   [25, 'قبل 25 دقيقة'],
   [120, 'قبل ساعتين'],
 ])('formats an age of %d minutes with its Arabic plural', (minuteCount, expected) => {
-  expect(formatAge(minuteCount * 60_000, translators.ar.t)).toBe(expected);
+  expect(formatAge(minuteCount * MINUTE_MS, translators.ar.t)).toBe(expected);
 });
 
 test('formats Arabic dates in the Gregorian calendar with Western digits', () => {

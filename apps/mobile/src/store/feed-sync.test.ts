@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { MINUTE_MS } from '@miqdar/clinical';
 import { FakeDevice } from '../../../../test/support/fake-device';
 import { createFeedArticle, FakeFeed } from '../../../../test/support/fake-feed';
-import { restartStore, startStore } from '../../../../test/support/feed-store';
+import { restartStore, startStore } from '../../../../test/support/app-store';
 import { NOW_MS } from '../../../../test/support/fixtures';
 import { selectSyncStatus } from '../data/feed/slice';
 import { syncFeed, type SyncResult } from '../data/feed/sync-thunks';
@@ -10,7 +11,7 @@ import type { AppStore } from './create-store';
 import { deleteAllData } from './delete-all-data';
 import { startFeedSync } from './feed-sync';
 
-const FIFTEEN_MINUTES_MS = 15 * 60_000;
+const FIFTEEN_MINUTES_MS = 15 * MINUTE_MS;
 
 let device: FakeDevice;
 let feed: FakeFeed;

@@ -1,8 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
 import type { SeedEntry } from '../../../../../dev/demo-data/seed';
+import { startStore } from '../../../../../test/support/app-store';
 import { FakeDevice } from '../../../../../test/support/fake-device';
-import { createStore, type AppStore } from '../../store/create-store';
-import { startApp } from '../session/thunks';
+import type { AppStore } from '../../store/create-store';
 import { glucoseChanged, loggedReadingSent } from './slice';
 import { saveResult, type CalculatorResult } from './thunks';
 
@@ -14,19 +14,16 @@ async function sendLoggedLow(
 ): Promise<{ device: FakeDevice; store: AppStore }> {
   const device = new FakeDevice();
   const takenAtMs = device.services.getNowMs();
-  await device.applySeed({
+  const store = await startStore(device, {
     entries: [{ id: 'low', takenAt: takenAtMs, glucoseMgdl: 60, ...fields }],
   });
-  const store = createStore(device.services);
-  await store.dispatch(startApp());
   store.dispatch(loggedReadingSent({ ...TYPED_READING, entryId: 'low', takenAtMs }));
   return { device, store };
 }
 
 test('a second save after the first has finished writes nothing', async () => {
   const device = new FakeDevice();
-  const store = createStore(device.services);
-  await store.dispatch(startApp());
+  const store = await startStore(device);
   store.dispatch(
     glucoseChanged({ text: '192', meterLimit: null, nowMs: device.services.getNowMs() }),
   );

@@ -1,7 +1,7 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import { FakeDevice } from '../../../../../test/support/fake-device';
 import { createFeedArticle } from '../../../../../test/support/fake-feed';
-import { runQuery, startStore } from '../../../../../test/support/feed-store';
+import { runQuery, startStore } from '../../../../../test/support/app-store';
 import type { AppStore } from '../../store/create-store';
 import { applyFeedArticles, findArticleSummaries, type ArticleFilter } from './article-repository';
 import { setBookmark } from './bookmark-thunks';

@@ -7,7 +7,7 @@ import {
   createFeedVideo,
   FakeFeed,
 } from '../../../../../test/support/fake-feed';
-import { runQuery, startStore } from '../../../../../test/support/feed-store';
+import { runQuery, startStore } from '../../../../../test/support/app-store';
 import { NOW_MS } from '../../../../../test/support/fixtures';
 import type { AppStore } from '../../store/create-store';
 import { selectFoodIndex, selectFoodsById } from '../foods/selectors';

@@ -4,7 +4,7 @@ import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { FakeDevice } from '../../../../../test/support/fake-device';
 import { createFeedArticle, createFeedPage } from '../../../../../test/support/fake-feed';
-import { startStore } from '../../../../../test/support/feed-store';
+import { startStore } from '../../../../../test/support/app-store';
 import { NOW_MS } from '../../../../../test/support/fixtures';
 import type { AppStore } from '../../store/create-store';
 import { selectSyncStatus } from './slice';

@@ -1,9 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { FIRST_PROFILE_ID, type SeedEntry } from '../../../../../dev/demo-data/seed';
-import { FakeDevice } from '../../../../../test/support/fake-device';
+import { runQuery, startFixedClockStore } from '../../../../../test/support/app-store';
 import { NOW_MS } from '../../../../../test/support/fixtures';
-import { createStore, type AppStore } from '../../store/create-store';
-import { startApp } from '../session/thunks';
+import type { AppStore } from '../../store/create-store';
 import { getDayRange } from './local-days';
 import { findEntriesInRange } from './repository';
 import { selectRecentEntries } from './slice';
@@ -12,19 +11,13 @@ import { editEntry, removeEntry } from './thunks';
 const TODAY_RANGE = getDayRange(NOW_MS);
 const DOSE_ENTRY: SeedEntry = { takenAt: NOW_MS - 1000, insulinUnits: 3, insulinKind: 'rapid' };
 
-async function startStore(entries: SeedEntry[]): Promise<AppStore> {
-  const device = new FakeDevice();
-  await device.applySeed({ profiles: [{ name: 'Layla' }, { name: 'Omar' }], entries });
-  const store = createStore({ ...device.services, getNowMs: () => NOW_MS });
-  await store.dispatch(startApp());
-  return store;
+function startStore(entries: SeedEntry[]): Promise<AppStore> {
+  return startFixedClockStore({ profiles: [{ name: 'Layla' }, { name: 'Omar' }], entries });
 }
 
 async function findTodayIds(store: AppStore): Promise<string[]> {
-  const entries = await store.dispatch((_dispatch, _getState, { database }) =>
-    database.transaction((transaction) =>
-      findEntriesInRange(transaction, FIRST_PROFILE_ID, TODAY_RANGE),
-    ),
+  const entries = await runQuery(store, (transaction) =>
+    findEntriesInRange(transaction, FIRST_PROFILE_ID, TODAY_RANGE),
   );
   return entries.map(({ id }) => id);
 }

@@ -1,9 +1,7 @@
 import { expect, test } from '@jest/globals';
 import type { GlucoseUnit } from '@miqdar/clinical';
-import {
-  createDocumentStore,
-  extractBodyText,
-} from '../../../../../../test/support/document-store';
+import { startFixedClockStore } from '../../../../../../test/support/app-store';
+import { extractBodyText } from '../../../../../../test/support/document-text';
 import { FACTORS } from '../../../../../../test/support/fixtures';
 import { createRatioPeriod } from '../../../../../../test/support/ratio-periods';
 import type { Profile } from '../../../database/schema';
@@ -13,7 +11,7 @@ async function getSheetText(
   profile: Partial<Profile> = {},
   unitPref: GlucoseUnit = 'mgdl',
 ): Promise<string> {
-  const store = await createDocumentStore({
+  const store = await startFixedClockStore({
     settings: { unitPref },
     profiles: [{ name: 'Layla', ...FACTORS, ...profile }],
   });

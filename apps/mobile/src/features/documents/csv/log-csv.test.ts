@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { DAY_MS } from '@miqdar/clinical';
 import Papa from 'papaparse';
 import type { Seed, SeedEntry } from '../../../../../../dev/demo-data/seed';
-import { createDocumentStore } from '../../../../../../test/support/document-store';
+import { startFixedClockStore } from '../../../../../../test/support/app-store';
 import { NOW_MS } from '../../../../../../test/support/fixtures';
 import type { Language } from '../../../i18n';
 import type { TextFile } from '../../../services/files';
@@ -18,7 +18,7 @@ async function exportCsv(
   language: Language = 'en',
   period: ExportPeriod = 'all',
 ): Promise<TextFile> {
-  const store = await createDocumentStore(seed);
+  const store = await startFixedClockStore(seed);
   return store.dispatch(createLogCsv(language, period, () => {}));
 }
 
@@ -131,7 +131,7 @@ test('writes each entry of a log of several pages once, although their times are
 });
 
 test('reports progress after each page', async () => {
-  const store = await createDocumentStore({ entries: Array.from({ length: 4000 }, () => ENTRY) });
+  const store = await startFixedClockStore({ entries: Array.from({ length: 4000 }, () => ENTRY) });
   const fractions: number[] = [];
 
   await store.dispatch(createLogCsv('en', 'all', (fraction) => fractions.push(fraction)));

@@ -1,9 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import type { Seed, SeedEntry } from '../../../../../../dev/demo-data/seed';
-import {
-  createDocumentStore,
-  extractBodyText,
-} from '../../../../../../test/support/document-store';
+import { startFixedClockStore } from '../../../../../../test/support/app-store';
+import { extractBodyText } from '../../../../../../test/support/document-text';
 import { FACTORS, NOW_MS } from '../../../../../../test/support/fixtures';
 import { createRatioPeriod } from '../../../../../../test/support/ratio-periods';
 import { createReport } from '../create-files';
@@ -19,7 +17,7 @@ function createReadings(valuesMgdl: number[], fields: Partial<SeedEntry> = {}): 
 }
 
 async function getReportText(seed: Seed, nowMs = NOW_MS): Promise<string> {
-  const store = await createDocumentStore(seed, nowMs);
+  const store = await startFixedClockStore(seed, nowMs);
   const { html } = await store.dispatch(createReport('en', 14, () => {}));
   return extractBodyText(html);
 }

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@miqdar/clinical';
+import { HOUR_MS, MINUTE_MS } from '@miqdar/clinical';
 
-const CLOCK_CHANGE_MS = 60 * MINUTE_MS;
+const CLOCK_CHANGE_MS = HOUR_MS;
 
 /** Returns the same number for instants at which the local clock shows the same date and minute. */
 function getLocalMinute(timeMs: number): number {
