@@ -6,6 +6,9 @@ import {
 } from '@miqdar/clinical';
 import type { Translate } from '../i18n';
 
+/** Displayed in place of a figure that is not known. */
+export const MISSING_VALUE = '–';
+
 /** Formats a dose with the word in full, such as "0.5 units". */
 export function formatUnits(insulinUnits: number, t: Translate): string {
   const count = roundToDecimals(insulinUnits, 2);

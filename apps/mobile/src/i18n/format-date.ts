@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@miqdar/clinical';
 import { normalizeDigits } from '@miqdar/text';
 import type { Language } from './language';
 import type { Translate } from './translator';
@@ -17,10 +18,6 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
-
-const MS_PER_MINUTE = 60_000;
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
@@ -43,9 +40,9 @@ export function formatRecentTime(timeMs: number, nowMs: number, language: Langua
 
 /** Formats elapsed time, such as "25 min ago". */
 export function formatAge(ageMs: number, t: Translate): string {
-  const minuteCount = Math.floor(ageMs / MS_PER_MINUTE);
-  const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
-  const dayCount = Math.floor(hourCount / HOURS_PER_DAY);
+  const minuteCount = Math.floor(ageMs / MINUTE_MS);
+  const hourCount = Math.floor(ageMs / HOUR_MS);
+  const dayCount = Math.floor(ageMs / DAY_MS);
   if (dayCount >= 1) return t('common.age.days', { count: dayCount });
   if (hourCount >= 1) return t('common.age.hours', { count: hourCount });
   if (minuteCount >= 1) return t('common.age.minutes', { count: minuteCount });

@@ -41,3 +41,4 @@ export * from './use-back-button';
 export * from './use-date-time-picker';
 export * from './use-discard-guard';
 export * from './use-form-field';
+export * from './use-scaled-window-width';

@@ -8,8 +8,7 @@ import {
   type QuantityName,
   type RatioPeriod,
 } from '@miqdar/clinical';
-import type { UnitSettings } from '../../data/backup/backup-format';
-import type { Profile } from '../../database/schema';
+import type { Profile, UnitSettings } from '../../database/schema';
 import {
   formatMinuteRange,
   isolateLtr,

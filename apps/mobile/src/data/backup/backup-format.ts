@@ -5,6 +5,7 @@ import type {
   LogEntry,
   Profile,
   SavedMeal,
+  UnitSettings,
   UserFood,
 } from '../../database/schema';
 
@@ -12,8 +13,6 @@ export const BACKUP_FORMAT = 'miqdar-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
-
-export type UnitSettings = Pick<DeviceSettings, 'unitPref' | 'exchangeGrams'>;
 
 export type BackupRecords = {
   profiles: Profile[];

@@ -1,7 +1,7 @@
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { countRows } from '../../database/count-rows';
 import type { Transaction } from '../../database/database';
 import { logEntries, type LogEntry } from '../../database/schema';
+import { matchEntries } from '../log/repository';
 import { runInSteps, type ProgressListener } from '../progress';
 import type { TimeRange } from '../log/local-days';
 
@@ -11,7 +11,7 @@ export type ExportedEntry = Omit<LogEntry, 'id' | 'profileId' | 'createdAt' | 'u
 export type EntrySelection = { profileId: string; range: TimeRange | null };
 
 export function countEntries(transaction: Transaction, selection: EntrySelection): Promise<number> {
-  return countRows(transaction, logEntries, createCondition(selection));
+  return countRows(transaction, logEntries, matchEntries(selection.profileId, selection.range));
 }
 
 /** Passes the selected entries to `onPage`, oldest first, and lets the screen draw between pages. */
@@ -39,21 +39,11 @@ export async function readEntryPages(
           note,
         })
         .from(logEntries)
-        .where(createCondition(selection))
+        .where(matchEntries(selection.profileId, selection.range))
         .orderBy(takenAt, logEntries.createdAt)
         .limit(endIndex - startIndex)
         .offset(startIndex);
       onPage(entries);
     },
-  );
-}
-
-function createCondition({ profileId, range }: EntrySelection): SQL | undefined {
-  const profileCondition = eq(logEntries.profileId, profileId);
-  if (range === null) return profileCondition;
-  return and(
-    profileCondition,
-    gte(logEntries.takenAt, range.startMs),
-    lt(logEntries.takenAt, range.endMs),
   );
 }

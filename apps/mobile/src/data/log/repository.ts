@@ -24,18 +24,12 @@ export async function findRecentEntries(
 export async function findEntriesInRange(
   transaction: Transaction,
   profileId: string,
-  { startMs, endMs }: TimeRange,
+  range: TimeRange,
 ): Promise<LogEntry[]> {
   return transaction
     .select()
     .from(logEntries)
-    .where(
-      and(
-        eq(logEntries.profileId, profileId),
-        gte(logEntries.takenAt, startMs),
-        lt(logEntries.takenAt, endMs),
-      ),
-    )
+    .where(matchEntries(profileId, range))
     .orderBy(logEntries.takenAt, logEntries.createdAt);
 }
 
@@ -74,6 +68,17 @@ export async function updateEntry(
 
 export async function deleteEntry(transaction: Transaction, key: EntryKey): Promise<void> {
   await transaction.delete(logEntries).where(createKeyCondition(key));
+}
+
+/** A null `range` matches the person's whole log. */
+export function matchEntries(profileId: string, range: TimeRange | null): SQL | undefined {
+  const profileCondition = eq(logEntries.profileId, profileId);
+  if (range === null) return profileCondition;
+  return and(
+    profileCondition,
+    gte(logEntries.takenAt, range.startMs),
+    lt(logEntries.takenAt, range.endMs),
+  );
 }
 
 function createKeyCondition({ id, profileId }: EntryKey): SQL | undefined {

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../database/database';
-import type { DeviceSettings } from '../../database/schema';
+import type { DeviceSettings, UnitSettings } from '../../database/schema';
 import { findRecentEntries } from '../log/repository';
 import { applyLayoutDirection, loadPreferences } from '../preferences/thunks';
 import { createProfile } from '../profile/create-profile';
@@ -26,9 +26,7 @@ export function startApp(): AppThunk {
   };
 }
 
-export function completeSetup(
-  choices: Pick<DeviceSettings, 'unitPref' | 'exchangeGrams'>,
-): AppThunk {
+export function completeSetup(choices: UnitSettings): AppThunk {
   return async (dispatch, _getState, { database, keyValueStorage, getNowMs }) => {
     await database.transaction((transaction) =>
       updateSettings(transaction, { ...choices, disclaimerAcceptedAt: getNowMs() }),

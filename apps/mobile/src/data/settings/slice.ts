@@ -1,9 +1,9 @@
 import { LIMITS } from '@miqdar/clinical';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DeviceSettings } from '../../database/schema';
+import type { DeviceSettings, UnitSettings } from '../../database/schema';
 import { storedDataLoaded } from '../session/actions';
 
-export type SettingsChanges = Partial<Pick<DeviceSettings, 'unitPref' | 'exchangeGrams'>>;
+export type SettingsChanges = Partial<UnitSettings>;
 
 export const DEFAULT_SETTINGS: DeviceSettings = {
   unitPref: 'mgdl',

@@ -13,3 +13,5 @@ export const deviceSettings = sqliteTable('device_settings', {
 });
 
 export type DeviceSettings = Omit<typeof deviceSettings.$inferSelect, 'id'>;
+
+export type UnitSettings = Pick<DeviceSettings, 'unitPref' | 'exchangeGrams'>;

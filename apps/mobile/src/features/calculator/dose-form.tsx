@@ -1,19 +1,19 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GlucoseField, MeterLimitChips } from '../../components/glucose-field';
 import { selectMealNote } from '../../data/dose-draft/meal-slice';
 import type { DoseTab } from '../../data/dose-draft/slice';
 import { useAppSelector } from '../../data/hooks';
 import { useTranslation } from '../../i18n';
-import { Button, Card, FieldError, NumberField, Text } from '../../ui';
+import { Button, Card, FieldError, NumberField, Text, useScaledWindowWidth } from '../../ui';
 import { ActiveInsulinCaption } from './dose/active-insulin-caption';
 import type { DoseInputs } from './evaluate-dose';
 import { useDoseFields } from './use-dose-fields';
 import type { DoseSnapshot } from './use-dose-snapshot';
 
-// Window widths, divided by the font scale, under which "10.4" and its unit would be clipped.
+// Scaled window widths under which "10.4" and its unit would be clipped.
 const MIN_REGULAR_WIDTH = 360;
 const MIN_TWO_COLUMN_WIDTH = 298;
 
@@ -21,14 +21,14 @@ type DoseFormProps = { tab: DoseTab; snapshot: DoseSnapshot; inputs: DoseInputs;
 
 export function DoseForm({ tab, snapshot, inputs, isLow }: DoseFormProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const fields = useDoseFields(snapshot, inputs);
   const mealNote = useAppSelector(selectMealNote);
   // The unit hints are too long for half of the card's width.
   const { error: glucoseError, ...glucoseField } = fields.glucose;
 
-  const isDense = width / fontScale < MIN_REGULAR_WIDTH;
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const isDense = scaledWidth < MIN_REGULAR_WIDTH;
+  const hasTwoColumns = scaledWidth >= MIN_TWO_COLUMN_WIDTH;
   const rowClassName = clsx('gap-2', hasTwoColumns && 'flex-row');
   const layoutProps = { isDense, className: clsx(hasTwoColumns && 'flex-1') };
 

@@ -8,13 +8,16 @@ export function formatMealFormula(carbsG: number, carbRatio: number): string {
 
 /** Returns, for example, "(192 − 120) ÷ 72". Two decimals let the user repeat the arithmetic. */
 export function formatGlucoseFormula(
-  operands: { higherMgdl: number; lowerMgdl: number; factorMgdl: number },
+  {
+    higherMgdl,
+    lowerMgdl,
+    factorMgdl,
+  }: { higherMgdl: number; lowerMgdl: number; factorMgdl: number },
   unit: GlucoseUnit,
 ): string {
-  const [higher, lower, factor] = [
-    operands.higherMgdl,
-    operands.lowerMgdl,
-    operands.factorMgdl,
-  ].map((valueMgdl) => roundToDecimals(convertFromMgdl(valueMgdl, unit), 2));
-  return isolateLtr(`(${higher} − ${lower}) ÷ ${factor}`);
+  const convertOperand = (valueMgdl: number): number =>
+    roundToDecimals(convertFromMgdl(valueMgdl, unit), 2);
+  return isolateLtr(
+    `(${convertOperand(higherMgdl)} − ${convertOperand(lowerMgdl)}) ÷ ${convertOperand(factorMgdl)}`,
+  );
 }

@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatGrams, MISSING_VALUE } from '../../components/quantity-text';
 import { useAppSelector } from '../../data/hooks';
 import { selectExchangeGrams } from '../../data/settings/slice';
 import { useTranslation } from '../../i18n';
 import { HeroCard, Text, useAnnouncement } from '../../ui';
 import { formatPoints } from './food-text';
 
-const MISSING_FIGURE = '–';
-
 type CarbsHeroProps = { label: string; carbsG: number | null };
 
 export function CarbsHero({ label, carbsG }: CarbsHeroProps): ReactNode {
   const { t } = useTranslation();
   const exchangeGrams = useAppSelector(selectExchangeGrams);
-  const points = carbsG === null ? MISSING_FIGURE : formatPoints(carbsG, exchangeGrams);
+  const points = carbsG === null ? MISSING_VALUE : formatPoints(carbsG, exchangeGrams);
   const summary =
     carbsG === null
       ? undefined
-      : `${label} ${carbsG} ${t('quantity.gramsWord', { count: carbsG })}. ${t('foods.exchangePoints')} ${points}`;
+      : `${label} ${formatGrams(carbsG, t)}. ${t('foods.exchangePoints')} ${points}`;
   useAnnouncement(summary);
 
   return (
@@ -28,7 +27,7 @@ export function CarbsHero({ label, carbsG }: CarbsHeroProps): ReactNode {
         </Text>
         <View className="flex-row items-baseline gap-1">
           <Text size="display" weight="semibold" color="onHero" isMono>
-            {carbsG ?? MISSING_FIGURE}
+            {carbsG ?? MISSING_VALUE}
           </Text>
           <Text color="onHero">{t('quantity.gramsSymbol')}</Text>
         </View>

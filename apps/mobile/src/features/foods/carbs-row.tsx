@@ -1,13 +1,13 @@
 import type { IconName } from '@miqdar/design-tokens';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../data/hooks';
 import { selectExchangeGrams } from '../../data/settings/slice';
 import { useTranslation } from '../../i18n';
-import { Icon, IconTile, Text, Touchable } from '../../ui';
+import { Icon, IconTile, Text, Touchable, useScaledWindowWidth } from '../../ui';
 import { formatPoints } from './food-text';
 
-/** Below this window width, in units of scaled text, the name needs the icon's space. */
+/** Below this scaled window width, the name needs the icon's space. */
 const ICON_MIN_WIDTH = 340;
 
 type CarbsRowProps = {
@@ -29,7 +29,7 @@ export function CarbsRow({
   warning,
   onPress,
 }: CarbsRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const Container = onPress ? Touchable : View;
   const hasWarning = warning !== undefined;
 
@@ -38,7 +38,7 @@ export function CarbsRow({
       onPress={onPress && (() => onPress())}
       className="flex-row items-center gap-gap px-card py-3"
     >
-      {width / fontScale >= ICON_MIN_WIDTH && (
+      {scaledWidth >= ICON_MIN_WIDTH && (
         <IconTile name={hasWarning ? 'warning' : icon} tone={hasWarning ? 'high' : 'primary'} />
       )}
       <View className="flex-1 items-start">

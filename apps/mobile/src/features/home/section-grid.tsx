@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { IconTile, Text, Touchable, useTheme } from '../../ui';
+import { IconTile, Text, Touchable, useScaledWindowWidth, useTheme } from '../../ui';
 
 const SECTIONS = [
   { name: 'calculator', icon: 'calculator' },
@@ -15,15 +15,15 @@ const SECTIONS = [
   { name: 'guide', icon: 'book' },
 ] as const;
 
-/** Below this window width, in units of scaled text, a label does not fit beside its icon. */
+/** Below this scaled window width, a label does not fit beside its icon. */
 const INLINE_LABEL_MIN_WIDTH = 350;
 
 export function SectionGrid(): ReactNode {
   const { t } = useTranslation();
   const { elevation } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const layoutClassName =
-    width / fontScale < INLINE_LABEL_MIN_WIDTH ? 'items-start' : 'flex-row items-center';
+    scaledWidth < INLINE_LABEL_MIN_WIDTH ? 'items-start' : 'flex-row items-center';
 
   return (
     <View className="flex-row flex-wrap gap-gap">

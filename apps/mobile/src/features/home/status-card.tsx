@@ -2,6 +2,7 @@ import { roundToDecimals } from '@miqdar/clinical';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MISSING_VALUE } from '../../components/quantity-text';
 import type { LogEntry } from '../../database/schema';
 import { formatRecentTime, useTranslation } from '../../i18n';
 import { Button, HeroCard, HeroDivider, Icon, Text } from '../../ui';
@@ -95,7 +96,7 @@ function InsulinFigure({ label, insulinUnits, caption }: InsulinFigureProps): Re
           isMono
           color={insulinUnits === null ? 'onHeroSecondary' : 'onHero'}
         >
-          {insulinUnits ?? '–'}
+          {insulinUnits ?? MISSING_VALUE}
         </Text>
         {insulinUnits !== null && (
           <Text size="caption" color="onHero">

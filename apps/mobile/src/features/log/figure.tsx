@@ -1,8 +1,8 @@
 import type { ColorName } from '@miqdar/design-tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MISSING_VALUE } from '../../components/quantity-text';
 import { Text } from '../../ui';
-import { MISSING_VALUE } from './log-text';
 
 type FigureProps = {
   label: string;

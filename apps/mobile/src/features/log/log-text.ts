@@ -12,8 +12,6 @@ import { getDayStartMs, type TimeRange } from '../../data/log/local-days';
 import type { LogEntry } from '../../database/schema';
 import { formatDate, type Language, type Translate, type Translator } from '../../i18n';
 
-export const MISSING_VALUE = '–';
-
 /** Returns "Today, 10 Jan" or "Fri 8 January", with the year when it is not the current one. */
 export function formatDay(timeMs: number, nowMs: number, { t, language }: Translator): string {
   const dayMs = getDayStartMs(timeMs);

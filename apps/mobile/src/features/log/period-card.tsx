@@ -2,6 +2,7 @@ import { calculateGlucoseStatistics, getEntryReadings } from '@miqdar/clinical';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MISSING_VALUE } from '../../components/quantity-text';
 import { useAppSelector } from '../../data/hooks';
 import type { TimeRange } from '../../data/log/local-days';
 import { selectTargetRange } from '../../data/profile/selectors';
@@ -11,7 +12,6 @@ import { Card, Divider, IconButton, SkeletonBlock, Text } from '../../ui';
 import { CHART_HEIGHT } from './chart/chart-axes';
 import { ChartLegend } from './chart/chart-caption';
 import { GlucoseChart } from './chart/glucose-chart';
-import { MISSING_VALUE } from './log-text';
 import { PeriodChips } from './period-chips';
 import { SummaryFigures } from './statistics/summary-figures';
 

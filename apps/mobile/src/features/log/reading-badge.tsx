@@ -1,11 +1,11 @@
 import { classifyGlucose, formatGlucose, type GlucoseReading } from '@miqdar/clinical';
 import type { ReactNode } from 'react';
 import { GLUCOSE_CLASS_ICONS } from '../../components/glucose-badge';
+import { MISSING_VALUE } from '../../components/quantity-text';
 import { useAppSelector } from '../../data/hooks';
 import { selectTargetRange } from '../../data/profile/selectors';
 import { selectGlucoseUnit } from '../../data/settings/slice';
 import { Badge, Text } from '../../ui';
-import { MISSING_VALUE } from './log-text';
 
 export function ReadingBadge({ reading }: { reading: GlucoseReading | null }): ReactNode {
   const unit = useAppSelector(selectGlucoseUnit);

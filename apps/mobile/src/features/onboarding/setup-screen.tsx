@@ -7,9 +7,10 @@ import { changeLanguage } from '../../data/preferences/thunks';
 import { completeSetup } from '../../data/session/thunks';
 import { selectExchangeGrams, selectGlucoseUnit } from '../../data/settings/slice';
 import { changeSettings } from '../../data/settings/thunks';
+import type { UnitSettings } from '../../database/schema';
 import type { Language } from '../../i18n';
 import { DisclaimerStep } from './disclaimer-step';
-import { UnitsStep, type UnitChoices } from './units-step';
+import { UnitsStep } from './units-step';
 import { WelcomeStep } from './welcome-step';
 
 type Step = 'welcome' | 'units' | 'disclaimer';
@@ -21,7 +22,7 @@ export function SetupScreen(): ReactNode {
   const exchangeGrams = useAppSelector(selectExchangeGrams);
   // Choosing a language can reload the app, after which setup resumes at the next step.
   const [step, setStep] = useState<Step>(isLanguageChosen ? 'units' : 'welcome');
-  const [choices, setChoices] = useState<UnitChoices>({ unitPref, exchangeGrams });
+  const [choices, setChoices] = useState<UnitSettings>({ unitPref, exchangeGrams });
   const restoreFlow = useRestoreFlow();
 
   async function chooseLanguage(language: Language): Promise<void> {
@@ -29,7 +30,7 @@ export function SetupScreen(): ReactNode {
     setStep('units');
   }
 
-  function chooseUnits(newChoices: UnitChoices): void {
+  function chooseUnits(newChoices: UnitSettings): void {
     setChoices(newChoices);
     setStep('disclaimer');
   }

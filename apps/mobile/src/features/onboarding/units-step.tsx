@@ -6,18 +6,17 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { object } from 'zod/mini';
 import { createQuantitySchema } from '../../components/quantity-schema';
+import type { UnitSettings } from '../../database/schema';
 import { translators, useTranslation } from '../../i18n';
 import { Button, Card, Icon, NumberField, Text, Touchable, useFormField } from '../../ui';
 import { StepScreen } from './step-screen';
 
 const SAMPLE_GLUCOSE_MGDL = 115;
 
-export type UnitChoices = { unitPref: GlucoseUnit; exchangeGrams: number };
-
 type UnitsStepProps = {
-  initialChoices: UnitChoices;
+  initialChoices: UnitSettings;
   onBack: () => void;
-  onContinue: (choices: UnitChoices) => void;
+  onContinue: (choices: UnitSettings) => void;
 };
 
 export function UnitsStep({ initialChoices, onBack, onContinue }: UnitsStepProps): ReactNode {

@@ -5,7 +5,7 @@ import { DoseSizeDialog } from '../../../components/dose-size-dialog';
 import { ProfileNameBadge } from '../../../components/profile-name-badge';
 import { formatUnits } from '../../../components/quantity-text';
 import { useTranslation } from '../../../i18n';
-import { Button, ErrorBanner, NumberField, Sheet, Text } from '../../../ui';
+import { NumberField, SaveButton, Sheet, Text } from '../../../ui';
 import { FactTile } from '../fact-tile';
 import { useSaveDose, type SaveDoseOptions } from './use-save-dose';
 
@@ -46,8 +46,12 @@ export function SaveDoseSheet({ tab, snapshot, outcome, onClose }: SaveDoseSheet
         hint={t('calculator.saveSheet.givenHint', { dose: formatUnits(dose.totalUnits, t) })}
         unit={t('quantity.unitsSymbol')}
       />
-      {form.hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button label={t('common.save')} isPending={form.isPending} onPress={form.submitDose} />
+      <SaveButton
+        label={t('common.save')}
+        isPending={form.isPending}
+        hasFailed={form.hasFailed}
+        onPress={form.submitDose}
+      />
       {form.dialog && <DoseSizeDialog {...form.dialog} />}
     </Sheet>
   );

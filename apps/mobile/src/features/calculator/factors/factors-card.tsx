@@ -9,6 +9,7 @@ import {
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeFactor, getFactorUnit } from '../../../components/factor-text';
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import { useAppSelector } from '../../../data/hooks';
 import { selectGlucoseUnit } from '../../../data/settings/slice';
 import { useTranslation } from '../../../i18n';
@@ -71,7 +72,7 @@ function FactorRow({ name, value, isOverridden }: FactorRowProps): ReactNode {
       </View>
       <View className="items-end">
         <Text isMono size="title" weight="semibold" color="onHero">
-          {valueText ?? '–'}
+          {valueText ?? MISSING_VALUE}
         </Text>
         <Text size="caption" color="onHeroSecondary">
           {unitLabel}

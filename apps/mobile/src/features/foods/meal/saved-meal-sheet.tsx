@@ -9,7 +9,7 @@ import { removeSavedMeal } from '../../../data/foods/thunks';
 import { useAppDispatch, useAppSelector } from '../../../data/hooks';
 import type { SavedMeal } from '../../../database/schema';
 import { isolateText, useTranslation } from '../../../i18n';
-import { Button, ConfirmDialog, IconButton, Sheet, Text } from '../../../ui';
+import { Button, DeleteDialog, IconButton, Sheet, Text } from '../../../ui';
 import { ButtonRow } from '../button-row';
 import { CarbsHero } from '../carbs-hero';
 import { ItemRow } from './item-row';
@@ -66,11 +66,8 @@ export function SavedMealSheet({ meal, onClose }: SavedMealSheetProps): ReactNod
         )}
       </ButtonRow>
       {isDeleting && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('foods.deleteTitle', { name: isolateText(meal.name) })}
-          confirmLabel={t('common.delete')}
           onConfirm={() => dispatch(removeSavedMeal(meal.id)).then(onClose)}
           onCancel={() => setIsDeleting(false)}
         />

@@ -1,20 +1,20 @@
 import { getFoodCategoryIcon } from '@miqdar/design-tokens';
 import { FOOD_CATEGORIES } from '@miqdar/food-catalog';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getLocalizedName } from '../../../data/foods/localized-name';
 import { useTranslation } from '../../../i18n';
-import { IconTile, Text, Touchable, useTheme } from '../../../ui';
+import { IconTile, Text, Touchable, useScaledWindowWidth, useTheme } from '../../../ui';
 
-/** Below this window width, in units of scaled text, the longest word does not fit a third of it. */
+/** Below this scaled window width, the longest word does not fit a third of it. */
 const THREE_COLUMN_MIN_WIDTH = 340;
 
 export function CategoryGrid({ onSelect }: { onSelect: (categoryId: string) => void }): ReactNode {
   const { language } = useTranslation();
   const { elevation } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const columnClassName =
-    width / fontScale < THREE_COLUMN_MIN_WIDTH ? 'grow basis-[40%]' : 'grow basis-[28%]';
+    scaledWidth < THREE_COLUMN_MIN_WIDTH ? 'grow basis-[40%]' : 'grow basis-[28%]';
 
   return (
     <View className="flex-row flex-wrap gap-2.5">

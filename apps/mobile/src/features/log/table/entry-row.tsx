@@ -2,13 +2,14 @@ import { classifyGlucose, getEntryReading, roundToDecimals } from '@miqdar/clini
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import { useAppSelector } from '../../../data/hooks';
 import { selectTargetRange } from '../../../data/profile/selectors';
 import { selectGlucoseUnit } from '../../../data/settings/slice';
 import type { LogEntry } from '../../../database/schema';
 import { formatDate, isolateText, useTranslation } from '../../../i18n';
 import { ListGroupCell, Text, Touchable } from '../../../ui';
-import { describeQuantities, MISSING_VALUE } from '../log-text';
+import { describeQuantities } from '../log-text';
 import { ReadingBadge } from '../reading-badge';
 import { TableColumns } from './table-columns';
 

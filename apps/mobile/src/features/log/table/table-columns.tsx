@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useScaledWindowWidth } from '../../../ui';
 
-/** Below this window width, in units of scaled text, the note moves under the other columns. */
+/** Below this scaled window width, the note moves under the other columns. */
 const NOTE_COLUMN_MIN_WIDTH = 375;
 
 /** Each width fits the column's longest content at a font scale of 1. */
@@ -15,8 +16,8 @@ const VALUE_COLUMNS = [
 type Cells = Record<(typeof VALUE_COLUMNS)[number]['name'] | 'note', ReactNode>;
 
 export function useHasNoteColumn(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= NOTE_COLUMN_MIN_WIDTH;
+  const scaledWidth = useScaledWindowWidth();
+  return scaledWidth >= NOTE_COLUMN_MIN_WIDTH;
 }
 
 /** Aligns the cells of the header and of each row. Large text wraps cells instead of clipping. */
