@@ -88,7 +88,7 @@ function createFoodsPage(page: Page, { t, language }: ScenarioContext): FoodsPag
         .click(),
     choose: (labelKey) => page.getByRole('radio', { name: t(labelKey) }).click(),
     async openFood(food) {
-      await fill('foods.search.label', getLocalizedName(food, language));
+      await fillField('foods.search.label', getLocalizedName(food, language));
       await pressText(getLocalizedName(food, language));
     },
   };
@@ -101,20 +101,20 @@ const captureSearch: Scenario = async (context) => {
   await page.getByText(TEXTS[language].lunch).waitFor();
   await capture('suggestions');
 
-  await fill('foods.search.label', TEXTS[language].query);
+  await fillField('foods.search.label', TEXTS[language].query);
   await pressText(getLocalizedName(RICE, language));
-  await fill('foods.detail.portion', '2');
+  await fillField('foods.detail.portion', '2');
   await capture('detail');
   await press('foods.addToMeal');
   await openFood(KOSHARI);
-  await fill('foods.detail.portion', '150');
+  await fillField('foods.detail.portion', '150');
   await page.getByText(t('quantity.errors.outOfRange', { min: 0.1, max: 50 })).waitFor();
   await capture('detail-invalid');
   await choose('foods.detail.byWeight');
-  await fill('foods.detail.weight', '150');
+  await fillField('foods.detail.weight', '150');
   await capture('detail-weight');
   await press('foods.addToMeal');
-  await fill('foods.search.label', TEXTS[language].query);
+  await fillField('foods.search.label', TEXTS[language].query);
   await page.clock.fastForward('00:05');
   await capture('results');
 
@@ -122,7 +122,7 @@ const captureSearch: Scenario = async (context) => {
   await capture('meal');
   await press('foods.savedMeals.save');
   await capture('meal-save');
-  await fill('foods.savedMeals.name', TEXTS[language].lunch);
+  await fillField('foods.savedMeals.name', TEXTS[language].lunch);
   await press('common.save');
   await press('foods.meal.clear');
   await page.clock.fastForward('00:05');
@@ -160,7 +160,7 @@ const captureUserFoods: Scenario = async (context) => {
   await capture('sources');
   await press('common.back');
 
-  await fill('foods.search.label', TEXTS[language].dish);
+  await fillField('foods.search.label', TEXTS[language].dish);
   await capture('no-results');
   await press('foods.search.addMissingFood');
   await capture('add-food');
@@ -170,20 +170,20 @@ const captureUserFoods: Scenario = async (context) => {
   for (const ingredient of [RAW_RICE, EGGPLANT]) {
     await press('foods.recipe.addIngredient');
     await openFood(ingredient);
-    await fill('foods.detail.portion', '3');
+    await fillField('foods.detail.portion', '3');
     if (ingredient === RAW_RICE) await capture('ingredient');
     await press('foods.recipe.addToRecipe');
   }
-  await fill('foods.recipe.servingCount', '8');
+  await fillField('foods.recipe.servingCount', '8');
   await capture('recipe');
   await press('common.save');
 
   await press('common.clearSearch');
   await press('foods.form.add');
   await pressText(t('foods.form.label.newTitle'));
-  await fill('foods.form.name', TEXTS[language].snack);
-  await fill('foods.form.labelCarbs.perServing', '68');
-  await fill('foods.form.servingWeight', '25');
+  await fillField('foods.form.name', TEXTS[language].snack);
+  await fillField('foods.form.labelCarbs.perServing', '68');
+  await fillField('foods.form.servingWeight', '25');
   await press('common.save');
   await page.clock.fastForward('00:05');
   await capture('label-invalid');

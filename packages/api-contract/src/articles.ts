@@ -12,7 +12,7 @@ export const ARTICLE_CATEGORY_NAMES = {
 export type ArticleCategory = keyof typeof ARTICLE_CATEGORY_NAMES;
 export const ARTICLE_CATEGORIES = Object.keys(ARTICLE_CATEGORY_NAMES) as ArticleCategory[];
 
-export function isArticleCategory(category: string): category is ArticleCategory {
+function isArticleCategory(category: string): category is ArticleCategory {
   return ARTICLE_CATEGORIES.some((knownCategory) => knownCategory === category);
 }
 

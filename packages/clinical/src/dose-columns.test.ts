@@ -3,16 +3,16 @@ import { createRatioPeriod } from '../../../test/support/ratio-periods';
 import { paginateDoseColumns, type DoseColumn } from './dose-columns';
 import type { RatioPeriod } from './ratio-periods';
 
-function paginate(ratioPeriods: RatioPeriod[]): DoseColumn[][] {
+function paginatePeriods(ratioPeriods: RatioPeriod[]): DoseColumn[][] {
   return paginateDoseColumns({ carbRatio: 20, isf: 72, ratioPeriods });
 }
 
 test('gives one column without periods', () => {
-  expect(paginate([])).toEqual([[{ name: null, range: null, carbRatio: 20, isf: 72 }]]);
+  expect(paginatePeriods([])).toEqual([[{ name: null, range: null, carbRatio: 20, isf: 72 }]]);
 });
 
 test('orders periods by start and merges every gap into a last column', () => {
-  const pages = paginate([
+  const pages = paginatePeriods([
     createRatioPeriod('Night', 22, 4, 25),
     createRatioPeriod('Breakfast', 6, 10, 12),
   ]);
@@ -27,13 +27,16 @@ test('orders periods by start and merges every gap into a last column', () => {
 });
 
 test("omits the profile's own factors when periods cover the day", () => {
-  const pages = paginate([createRatioPeriod('Day', 6, 18), createRatioPeriod('Night', 18, 6)]);
+  const pages = paginatePeriods([
+    createRatioPeriod('Day', 6, 18),
+    createRatioPeriod('Night', 18, 6),
+  ]);
 
   expect(pages).toMatchObject([[{ name: 'Day' }, { name: 'Night' }]]);
 });
 
 test('gives every column its hours when they need several pages', () => {
-  const pages = paginate([
+  const pages = paginatePeriods([
     createRatioPeriod('A', 6, 9),
     createRatioPeriod('B', 9, 12),
     createRatioPeriod('C', 14, 17),

@@ -60,7 +60,7 @@ export function validateRatioPeriod(
   return otherPeriod === undefined ? null : { kind: 'overlap', otherPeriod };
 }
 
-export function hasOverlap(first: MinuteRange, second: MinuteRange): boolean {
+function hasOverlap(first: MinuteRange, second: MinuteRange): boolean {
   return containsMinute(first, second.startMinute) || containsMinute(second, first.startMinute);
 }
 

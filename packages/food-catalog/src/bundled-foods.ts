@@ -6,9 +6,6 @@ import { roundToOneDecimal } from './portions';
 /** A hash of the bundled foods. */
 export const CATALOG_VERSION: string = manifest.version;
 
-/** The `updatedAt` of every bundled food. */
-export const CATALOG_UPDATED_AT: string = manifest.updatedAt;
-
 function decodeRow(catalog: CatalogFile, category: string, row: CatalogRow): Food {
   const [originIndex, sourceId, nameEn, nameAr, aliases, searchPriority, ...figures] = row;
   const [servingIndex, servingG, carbsPer100G, fiberPer100G] = figures;
@@ -28,7 +25,7 @@ function decodeRow(catalog: CatalogFile, category: string, row: CatalogRow): Foo
     servingG,
     carbsG: roundToOneDecimal((carbsPer100G * servingG) / 100),
     source: 'feed',
-    updatedAt: CATALOG_UPDATED_AT,
+    updatedAt: manifest.updatedAt,
     servingLabelAr,
     aliases,
     searchPriority,

@@ -17,8 +17,7 @@ export const FOOD_CATEGORIES = [
   { id: 'ingredients', nameAr: 'مكونات وصلصات', nameEn: 'Ingredients and sauces' },
 ] as const;
 
-export type FoodCategory = (typeof FOOD_CATEGORIES)[number];
-export type FoodCategoryId = FoodCategory['id'];
+type FoodCategory = (typeof FOOD_CATEGORIES)[number];
 
 /** Returns undefined for a feed category that this version of the app does not know. */
 export function findFoodCategory(categoryId: string): FoodCategory | undefined {

@@ -1,12 +1,7 @@
-export { CATALOG_UPDATED_AT, CATALOG_VERSION, loadBundledFoods } from './bundled-foods';
-export {
-  findFoodCategory,
-  FOOD_CATEGORIES,
-  type FoodCategory,
-  type FoodCategoryId,
-} from './categories';
-export { COUNTRIES, type CountryCode } from './countries';
-export type { CarbsBasis, Food, ServingReference, SourceReference } from './food';
+export { CATALOG_VERSION, loadBundledFoods } from './bundled-foods';
+export { findFoodCategory, FOOD_CATEGORIES } from './categories';
+export { COUNTRIES } from './countries';
+export type { Food } from './food';
 export {
   calculateExchangePoints,
   calculateMealCarbs,
@@ -15,12 +10,10 @@ export {
   calculatePortionWeight,
   canWeighFood,
   roundToOneDecimal,
-  type FoodPortion,
   type Portion,
-  type Serving,
 } from './portions';
 export { createFoodIndex, type FoodIndex } from './search/food-index';
-export { searchFoods, type SearchOptions } from './search/search-foods';
+export { searchFoods } from './search/search-foods';
 export { findSourceCredit, SOURCE_CREDITS, type SourceCredit } from './source-credits';
 export {
   calculateLabelServing,

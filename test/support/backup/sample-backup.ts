@@ -5,7 +5,7 @@ import type { LogEntry, Profile } from '../../../apps/mobile/src/database/schema
 import { FACTORS, NOW_MS } from '../fixtures';
 
 /** Families keep files like this one, so it must never be edited. */
-export const VERSION_1_PATH = 'test/fixtures/backup-version-1.json';
+const VERSION_1_PATH = 'test/fixtures/backup-version-1.json';
 export const VERSION_1_TEXT = readFileSync(VERSION_1_PATH, 'utf8');
 export const VERSION_1_BACKUP: Backup = JSON.parse(VERSION_1_TEXT);
 

@@ -7,7 +7,7 @@ export type Page<Row> = { rows: Row[]; totalCount: number; pagination: Paginatio
 export const PAGE_SIZE = 24;
 
 /** Clamps the requested page, so erasing the last row of the last page shows the one before. */
-export function paginate(requestedPage: string, totalCount: number): Pagination {
+export function calculatePagination(requestedPage: string, totalCount: number): Pagination {
   const pageCount = Math.max(1, Math.ceil(totalCount / PAGE_SIZE));
   const pageNumber = Math.min(Math.max(Number.parseInt(requestedPage, 10) || 1, 1), pageCount);
   return { pageNumber, pageCount, offset: (pageNumber - 1) * PAGE_SIZE };

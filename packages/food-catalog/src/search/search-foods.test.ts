@@ -165,10 +165,10 @@ describe('user and feed foods', () => {
 });
 
 describe('options and limits', () => {
-  test('applies category before limit', () => {
-    const results = searchFoods(index, 'rice', { category: 'sweets', limit: 1 });
+  test('limit keeps the best matches', () => {
+    const results = searchFoods(index, 'rice', { limit: 1 });
 
-    expect(results).toMatchObject([{ nameEn: 'Rice pudding' }]);
+    expect(results).toMatchObject([{ nameEn: 'White rice, cooked' }]);
   });
 
   test.each(['', '   ', '؟!', '🍎', '.*', 'constructor'])('"%s" matches nothing', (query) => {

@@ -3,7 +3,7 @@ import { createPhraseKey, type FoodIndex } from './food-index';
 import { matchWord } from './match-word';
 import { extractQueryWords, isFunctionWordPrefix } from './words';
 
-export type SearchOptions = { category?: string; limit?: number };
+type SearchOptions = { limit?: number };
 
 /** By food index. */
 type Scores = Map<number, number>;
@@ -64,12 +64,12 @@ function scoreQuery(index: FoodIndex, query: string): Scores {
 export function searchFoods(
   index: FoodIndex,
   query: string,
-  { category, limit = DEFAULT_LIMIT }: SearchOptions = {},
+  { limit = DEFAULT_LIMIT }: SearchOptions = {},
 ): Food[] {
   const results: { food: Food; foodIndex: number; score: number }[] = [];
   scoreQuery(index, query.slice(0, MAX_QUERY_LENGTH)).forEach((score, foodIndex) => {
     const food = index.foods[foodIndex];
-    if (food && (category === undefined || food.category === category)) {
+    if (food) {
       results.push({ food, foodIndex, score });
     }
   });

@@ -3,7 +3,7 @@ import { and, asc, count, desc, eq, max } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { articles, type ArticleRow, type ArticleStatus } from '../../database/schema';
 import { isArticleDue, publishDueArticles } from '../../feed/articles';
-import { matchSearchText, PAGE_SIZE, paginate, type Page } from '../list-queries';
+import { matchSearchText, PAGE_SIZE, calculatePagination, type Page } from '../list-queries';
 
 type ArticleFilter = { search: string; status: ArticleStatus | undefined; page: string };
 type ArticleSummary = Pick<ArticleRow, keyof typeof SUMMARY_COLUMNS>;
@@ -41,7 +41,7 @@ export async function listArticles(
   const totalCount = filter.status
     ? counts[filter.status]
     : groups.reduce((sum, group) => sum + group.rowCount, 0);
-  const pagination = paginate(filter.page, totalCount);
+  const pagination = calculatePagination(filter.page, totalCount);
   const order =
     filter.status === 'scheduled' ? asc(articles.publishedAt) : desc(articles.updatedAt);
   const rows = await database

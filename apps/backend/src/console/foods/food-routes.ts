@@ -4,7 +4,7 @@ import type { ConsoleContext } from '../console-context';
 import { findOption, readTextFields, validateForm, type FormErrors } from '../http/forms';
 import { readId, requireFound } from '../http/not-found';
 import { redirectWithNotice } from '../http/rendering';
-import { PAGE_SIZE, paginate } from '../list-queries';
+import { PAGE_SIZE, calculatePagination } from '../list-queries';
 import type { FoodWarning } from './food-changes';
 import { createFoodSchema, FOOD_FIELD_NAMES, type FoodFieldName } from './food-fields';
 import { FOOD_STATUSES, type FoodEntry, type FoodListLoader } from './food-list';
@@ -76,7 +76,7 @@ export function registerFoodRoutes(
     for (const { status } of matches) counts[status] += 1;
 
     const entries = matches.filter(({ status }) => !filter.status || status === filter.status);
-    const pagination = paginate(filter.page, entries.length);
+    const pagination = calculatePagination(filter.page, entries.length);
     return reply.view('foods/list', {
       ...createFoodViewHelpers(request.language),
       filter,

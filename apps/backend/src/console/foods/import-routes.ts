@@ -94,13 +94,13 @@ export function registerFoodImportRoutes(
 
     const rejection = await withFeedLock<Rejection | null>(database, async (transaction) => {
       const plan = planImport(bytes, await loadFoodList(transaction), strings);
-      const reject = (errors: FormErrors): Rejection => ({ plan, errors });
+
       if (plan.kind !== 'changes' || values.version !== computeFingerprint(plan.changes)) {
-        return reject({ form: strings.foodImport.stalePreview });
+        return { plan, errors: { form: strings.foodImport.stalePreview } };
       }
       const hasWarnings = plan.changes.some((change) => change.warnings.length > 0);
       if (hasWarnings && values.confirmation !== values.version) {
-        return reject({ form: strings.foodImport.confirmationRequired });
+        return { plan, errors: { form: strings.foodImport.confirmationRequired } };
       }
       await saveFoods(transaction, plan.changes.map(createFoodInput));
       return null;

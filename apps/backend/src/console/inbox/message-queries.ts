@@ -1,7 +1,7 @@
 import { and, asc, count, desc, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { messages, type MessageRow } from '../../database/schema';
-import { matchSearchText, PAGE_SIZE, paginate, type Page } from '../list-queries';
+import { matchSearchText, PAGE_SIZE, calculatePagination, type Page } from '../list-queries';
 
 export const MESSAGE_STATUSES = ['unanswered', 'answered'] as const;
 type MessageStatus = (typeof MESSAGE_STATUSES)[number];
@@ -26,7 +26,7 @@ export async function listMessages(
     .where(searchCondition);
   const counts = { unanswered: total - answered, answered };
   const totalCount = filter.status ? counts[filter.status] : total;
-  const pagination = paginate(filter.page, totalCount);
+  const pagination = calculatePagination(filter.page, totalCount);
 
   const rows: MessageRow[] = [];
   let offset = pagination.offset;

@@ -3,7 +3,7 @@ import { normalizeDigits } from '@miqdar/text';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { registrations, type RegistrationRow } from '../../database/schema';
-import { matchSearchText, PAGE_SIZE, paginate, type Page } from '../list-queries';
+import { matchSearchText, PAGE_SIZE, calculatePagination, type Page } from '../list-queries';
 
 export type RegistrationFilter = {
   search: string;
@@ -30,7 +30,7 @@ export async function listRegistrations(
 ): Promise<Page<RegistrationRow>> {
   const condition = createCondition(filter);
   const totalCount = await database.$count(registrations, condition);
-  const pagination = paginate(filter.page, totalCount);
+  const pagination = calculatePagination(filter.page, totalCount);
   const rows = await database
     .select()
     .from(registrations)

@@ -1,11 +1,11 @@
 import { desc, eq, or } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { videos, type VideoRow } from '../../database/schema';
-import { PAGE_SIZE, paginate, type Page } from '../list-queries';
+import { PAGE_SIZE, calculatePagination, type Page } from '../list-queries';
 
 export async function listVideos(database: Database, page: string): Promise<Page<VideoRow>> {
   const totalCount = await database.$count(videos);
-  const pagination = paginate(page, totalCount);
+  const pagination = calculatePagination(page, totalCount);
   const rows = await database
     .select()
     .from(videos)

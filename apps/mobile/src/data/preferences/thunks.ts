@@ -7,7 +7,7 @@ import {
   type ThemePreference,
 } from './slice';
 
-export const LANGUAGE_KEY = 'language';
+const LANGUAGE_KEY = 'language';
 const THEME_KEY = 'theme';
 const RELOADED_LANGUAGE_KEY = 'reloadedForLanguage';
 

@@ -1,6 +1,6 @@
 import { PRINT_COLORS } from '../print-document';
 
-export const KETONE_MARK = '↑';
+const KETONE_MARK = '↑';
 
 export const CARE_SHEET_TEMPLATE = `
 {{#pages}}
