@@ -127,6 +127,16 @@ describe('active insulin prefill', () => {
     expect(calculateDefault([{ ...mealDose, carbsG: 0 }]).defaultUnits).toBe(3);
   });
 
+  test('does not treat carbs logged just after a low as food that a dose covered', () => {
+    const entries = [
+      createRapidDoseEntry(60, 1),
+      createClinicalEntry(40, { glucoseMgdl: 60 }),
+      createClinicalEntry(35, { carbsG: 15 }),
+    ];
+
+    expect(calculateDefault(entries).defaultUnits).toBeCloseTo(0.764, 3);
+  });
+
   test('does not treat carbs taken for a low as food that a dose covered', () => {
     const entries = [
       createRapidDoseEntry(60, 1),

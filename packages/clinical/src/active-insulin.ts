@@ -1,8 +1,8 @@
 import { THRESHOLDS } from './limits';
 import {
+  findLowTreatments,
   getRapidDoses,
   hasCarbs,
-  isLowTreatment,
   type ClinicalEntry,
   type InsulinDose,
 } from './log-entries';
@@ -53,9 +53,11 @@ export function calculateDefaultActiveInsulin(input: {
   const startMs = nowMs - durationMinutes * MINUTE_MS - mealWindowMs;
   const entries = input.entries.filter((entry) => entry.takenAt >= startMs);
   // Carbs taken for a low get no insulin, so they do not turn a nearby dose into a meal dose.
+  const treatments = findLowTreatments(input.entries, targetLowMgdl).map(
+    ({ carbsEntry }) => carbsEntry,
+  );
   const meals = entries.filter(
-    (entry) =>
-      hasCarbs(entry) && (entry.insulinKind === 'rapid' || !isLowTreatment(entry, targetLowMgdl)),
+    (entry) => hasCarbs(entry) && (entry.insulinKind === 'rapid' || !treatments.includes(entry)),
   );
 
   let mealDoseUnits = 0;

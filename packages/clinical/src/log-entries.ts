@@ -1,4 +1,6 @@
 import { isLowReading, type GlucoseReading, type MeterLimit } from './glucose';
+import { THRESHOLDS } from './limits';
+import { MINUTE_MS } from './time';
 
 /** The fields of a log entry that clinical decisions read. Lists of entries may be in any order. */
 export type ClinicalEntry = {
@@ -12,6 +14,9 @@ export type ClinicalEntry = {
 };
 
 export type InsulinDose = { takenAtMs: number; insulinUnits: number };
+
+/** Both are the same entry when the low and its carbs were saved together. */
+export type LowTreatment = { lowEntry: ClinicalEntry; carbsEntry: ClinicalEntry };
 
 export function getEntryReading(
   entry: Pick<ClinicalEntry, 'glucoseMgdl' | 'meterLimit'>,
@@ -55,6 +60,27 @@ export function hasLowReading(entry: ClinicalEntry, targetLowMgdl: number): bool
   return reading !== null && isLowReading(reading, targetLowMgdl);
 }
 
-export function isLowTreatment(entry: ClinicalEntry, targetLowMgdl: number): boolean {
-  return hasCarbs(entry) && hasLowReading(entry, targetLowMgdl);
+/**
+ * Returns the carbs that treated a low: those in the low's own entry, and those logged without a
+ * rapid dose while that low was still the current reading.
+ */
+export function findLowTreatments(
+  entries: readonly ClinicalEntry[],
+  targetLowMgdl: number,
+): LowTreatment[] {
+  const treatments: LowTreatment[] = [];
+  let lowEntry: ClinicalEntry | null = null;
+  for (const entry of [...entries].sort((first, second) => first.takenAt - second.takenAt)) {
+    if (getEntryReading(entry) !== null) {
+      lowEntry = hasLowReading(entry, targetLowMgdl) ? entry : null;
+    }
+    if (lowEntry === null || !hasCarbs(entry)) continue;
+
+    const isCurrent =
+      entry.takenAt - lowEntry.takenAt <= THRESHOLDS.glucoseExpiryMinutes * MINUTE_MS;
+    if (entry === lowEntry || (isCurrent && entry.insulinKind !== 'rapid')) {
+      treatments.push({ lowEntry, carbsEntry: entry });
+    }
+  }
+  return treatments;
 }

@@ -45,3 +45,20 @@ test('a second treatment restarts the countdown', () => {
 
   expect(state).toMatchObject({ kind: 'waiting', remainingMs: 10 * MINUTE_MS });
 });
+
+test.each([
+  [9, { kind: 'waiting', remainingMs: 15 * MINUTE_MS }],
+  [10, { kind: 'waiting', remainingMs: 15 * MINUTE_MS }],
+  [11, { kind: 'none' }],
+])('carbs logged alone %s minutes after a low give the state %o', (minutesAgo, expected) => {
+  const low = createClinicalEntry(minutesAgo, { glucoseMgdl: 60 });
+
+  expect(getState(low, createClinicalEntry(0, { carbsG: 17 }))).toMatchObject(expected);
+});
+
+test('a snack after a recovered reading starts no recheck', () => {
+  const recoveredReading = createClinicalEntry(2, { glucoseMgdl: 95 });
+  const snack = createClinicalEntry(0, { carbsG: 15 });
+
+  expect(getState(createTreatment(9), recoveredReading, snack).kind).toBe('none');
+});

@@ -1,10 +1,5 @@
 import { THRESHOLDS } from './limits';
-import {
-  findLastTakenAt,
-  getEntryReading,
-  isLowTreatment,
-  type ClinicalEntry,
-} from './log-entries';
+import { findLowTreatments, getEntryReading, type ClinicalEntry } from './log-entries';
 import { MINUTE_MS } from './time';
 
 export type RecheckState =
@@ -19,8 +14,8 @@ export function getRecheckState(input: {
   targetLowMgdl: number;
 }): RecheckState {
   const { entries, nowMs, targetLowMgdl } = input;
-  const treatedAtMs = findLastTakenAt(entries, (entry) => isLowTreatment(entry, targetLowMgdl));
-  if (treatedAtMs === null) return { kind: 'none' };
+  const treatedAtMs = findLowTreatments(entries, targetLowMgdl).at(-1)?.carbsEntry.takenAt;
+  if (treatedAtMs === undefined) return { kind: 'none' };
   if (entries.some((entry) => entry.takenAt > treatedAtMs && getEntryReading(entry) !== null)) {
     return { kind: 'none' };
   }

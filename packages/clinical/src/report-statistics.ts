@@ -1,6 +1,11 @@
 import type { GlucoseReading } from './glucose';
-import { getEntryReading, hasLowReading, type ClinicalEntry } from './log-entries';
-import type { EntryTotals } from './log-statistics';
+import {
+  findLowTreatments,
+  getEntryReading,
+  hasLowReading,
+  type ClinicalEntry,
+} from './log-entries';
+import { calculateEntryTotals, type EntryTotals } from './log-statistics';
 import { MINUTE_MS } from './time';
 
 export const MIN_MEDIAN_READING_COUNT = 5;
@@ -10,6 +15,8 @@ export type DailyAverage = { mean: number | null; dayCount: number };
 
 export type LowEvent<Entry> = {
   entry: Entry;
+  /** The carbs that treated the low; null when none were logged. */
+  carbsG: number | null;
   /** The next entry with a reading, when it follows within an hour. */
   recheckEntry: Entry | null;
 };
@@ -49,11 +56,15 @@ export function findLowEvents<Entry extends ClinicalEntry>(
   targetLowMgdl: number,
 ): LowEvent<Entry>[] {
   const readingEntries = entries.filter((entry) => getEntryReading(entry) !== null);
+  const treatments = findLowTreatments(entries, targetLowMgdl);
   return readingEntries.flatMap((entry, index) => {
     if (!hasLowReading(entry, targetLowMgdl)) return [];
     const nextEntry = readingEntries[index + 1];
     const isRecheck =
       nextEntry !== undefined && nextEntry.takenAt - entry.takenAt <= RECHECK_WINDOW_MS;
-    return [{ entry, recheckEntry: isRecheck ? nextEntry : null }];
+    const { carbsG } = calculateEntryTotals(
+      treatments.filter(({ lowEntry }) => lowEntry === entry).map(({ carbsEntry }) => carbsEntry),
+    );
+    return [{ entry, carbsG, recheckEntry: isRecheck ? nextEntry : null }];
   });
 }

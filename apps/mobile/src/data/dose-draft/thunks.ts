@@ -1,4 +1,4 @@
-import { getEntryReading, hasCarbs, type GlucoseReading } from '@miqdar/clinical';
+import { getEntryReading, hasCarbs, MINUTE_MS, type GlucoseReading } from '@miqdar/clinical';
 import type { LogEntry } from '../../database/schema';
 import { selectRecentEntries } from '../log/slice';
 import { addEntry, editEntry } from '../log/thunks';
@@ -19,14 +19,15 @@ export type CalculatorResult = {
  * draft is already cleared: a closing sheet still receives taps.
  */
 export function saveResult(result: CalculatorResult): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { getNowMs }) => {
     if (selectDoseDraft(getState()).typedAtMs === null) return false;
 
     const isTreatment = result.tab === 'low' && result.carbsG !== null;
     const loggedLow = isTreatment ? findLoggedLow(getState(), result.reading) : undefined;
     if (loggedLow === undefined) {
       await dispatch(addResultEntry(result));
-    } else if (hasCarbs(loggedLow)) {
+    } else if (hasCarbs(loggedLow) || getNowMs() - loggedLow.takenAt >= MINUTE_MS) {
+      // The recheck counts from the time of the entry that holds the carbs.
       await dispatch(addResultEntry({ ...result, reading: null }));
     } else {
       await dispatch(editEntry(loggedLow.id, { carbsG: result.carbsG }));

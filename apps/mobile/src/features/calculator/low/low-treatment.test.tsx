@@ -222,6 +222,18 @@ describe('recheck', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('15:00');
   });
 
+  test('counts from the treatment when the low was logged minutes earlier', async () => {
+    await openCalculator('meal');
+    await pressButton('New log entry');
+    await fillField('Glucose', '60');
+    await pressButton('Save and treat the low');
+    await advanceTime(6 * MINUTE_MS);
+
+    await pressButton(SAVE_LABEL);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('15:00');
+  });
+
   test('continues on Home after a restart', async () => {
     const device = await openCalculator('low', seed);
     await advanceTime(55_000);

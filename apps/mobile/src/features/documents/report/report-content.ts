@@ -41,10 +41,10 @@ export function createReportContent(
       hours: `${formatHoursAndMinutes(startHour, 0)}–${formatHoursAndMinutes(endHour, 0)}`,
     })),
     logbookTables: createLogbookTables(days, context),
-    lows: findLowEvents(entries, profile.targetLow).map(({ entry, recheckEntry }) => ({
+    lows: findLowEvents(entries, profile.targetLow).map(({ entry, carbsG, recheckEntry }) => ({
       ...createEntryView(entry, context),
       occasion: t(`log.contexts.${entry.context}`),
-      carbs: entry.carbsG === null ? MISSING_VALUE : `${entry.carbsG} ${t('quantity.gramsSymbol')}`,
+      carbs: carbsG === null ? MISSING_VALUE : `${carbsG} ${t('quantity.gramsSymbol')}`,
       recheck: recheckEntry && createEntryView(recheckEntry, context),
     })),
     notes: days.map((day) => createNotesView(day, context)).filter(({ items }) => items.length > 0),
