@@ -34,6 +34,7 @@ export const THRESHOLDS = {
   severeLowMgdl: 54,
   ketoneCheckMgdl: 250,
   glucoseExpiryMinutes: 10,
+  carbsExpiryMinutes: 60,
   minLowTreatmentG: 15,
   largeLowTreatmentG: 30,
   recheckMinutes: 15,

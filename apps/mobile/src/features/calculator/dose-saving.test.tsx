@@ -156,6 +156,23 @@ describe('expiry of a reading', () => {
   });
 });
 
+describe('expiry of carbs', () => {
+  test.each([
+    [59, '3 units'],
+    [60, null],
+  ])('gives a reading typed %s minutes after the carbs the total %s', async (minutes, total) => {
+    const device = await openCalculator('meal');
+    await typeText('Meal carbs', '60');
+    act(() => device.setForeground(false));
+    jest.setSystemTime(NOW_MS + minutes * MINUTE_MS);
+    act(() => device.setForeground(true));
+
+    await fillField('Current glucose', '120');
+
+    expect(getTotal()).toBe(total);
+  });
+});
+
 describe('saving a dose', () => {
   test('writes one entry with glucose, carbs and rapid insulin', async () => {
     const device = await openCalculator('meal');
@@ -253,6 +270,7 @@ describe('saving a dose', () => {
     await saveDose();
 
     expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+    await pressButton('Close');
     expect(getTotal()).toBe('4 units');
   });
 });
