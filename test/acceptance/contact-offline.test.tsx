@@ -14,6 +14,7 @@ import {
 
 const QUESTION = 'When do I test after sport?';
 const REPLY = 'Please test overnight too.';
+const CORRECTED_REPLY = 'Correction: test before bed and overnight.';
 
 let inbox: FakeInboxServer;
 
@@ -177,6 +178,32 @@ describe('My messages', () => {
     await receiveReply();
 
     expect(await countPollsInOneMinute(device)).toBe(0);
+  });
+
+  test('shows a corrected reply when it is opened again', async () => {
+    const device = await openSentMessage();
+    await receiveReply();
+    inbox.messages.forEach(({ serverId }) => inbox.setReply(serverId, CORRECTED_REPLY));
+
+    await pressButton('Ask a question');
+    await pressButton('My messages');
+    await waitForText(CORRECTED_REPLY);
+
+    expect(device.getRows('contact_messages')).toMatchObject([{ reply: CORRECTED_REPLY }]);
+  });
+
+  test('keeps the reply of a message that the team has erased', async () => {
+    const device = await openSentMessage();
+    await receiveReply();
+    await pressButton('Ask a question');
+    inbox.messages.pop();
+    const getSpy = jest.spyOn(device.services.httpClient, 'get');
+
+    await pressButton('My messages');
+    await expect(getSpy.mock.results[0]?.value).resolves.toMatchObject({ status: 404 });
+    await advanceTime(0);
+
+    expect(screen.getByText(REPLY)).toBeOnTheScreen();
   });
 
   test('does not poll in the background', async () => {

@@ -43,8 +43,7 @@ const en = {
     deleted: 'Deleted.',
     imported: 'All changes are published. Phones receive them the next time they sync.',
     replySaved: 'The reply is saved. The sender sees it in My messages.',
-    replyCorrected:
-      'The correction is saved. A phone that already has the earlier reply keeps that one.',
+    replyCorrected: 'The correction is saved. The sender sees it when they next open My messages.',
     messageDeleted: 'The message is erased.',
     registrationDeleted: 'The registration is erased.',
   },
@@ -124,7 +123,7 @@ const ar: typeof en = {
     deleted: 'تم الحذف.',
     imported: 'نُشرت التغييرات كلها، وتصل إلى الهواتف عند مزامنتها التالية.',
     replySaved: 'حُفظ الرد، ويظهر للمرسل في «رسائلي».',
-    replyCorrected: 'حُفظ التصحيح. إن كان الهاتف قد استلم الرد السابق فسيبقى عليه ذلك الرد.',
+    replyCorrected: 'حُفظ التصحيح. يراه المرسل عندما يفتح «رسائلي» في المرة القادمة.',
     messageDeleted: 'مُحيت الرسالة.',
     registrationDeleted: 'مُحي التسجيل.',
   },

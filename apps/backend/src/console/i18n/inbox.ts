@@ -10,9 +10,9 @@ const en = {
   receivedAt: 'Received',
   repliedAt: 'Answered',
   reply: 'Reply',
-  replyHint: 'Read it over before sending: a phone keeps the first reply that it receives.',
+  replyHint: 'Read it over before sending: the sender may act on it before seeing a correction.',
   correctionHint:
-    'A correction reaches the sender only if their phone has not yet received the earlier reply.',
+    'A correction replaces the reply when the sender next opens My messages. They are not notified, so say what changed.',
   currentReply: 'The reply that was sent',
   prescribingReminder:
     'Answers prescribe no medicines and no doses, because that needs an examination. Refer the sender to their doctor, or to emergency care if it sounds urgent.',
@@ -40,8 +40,9 @@ const ar: typeof en = {
   receivedAt: 'وقت الوصول',
   repliedAt: 'وقت الرد',
   reply: 'الرد',
-  replyHint: 'يُرجى مراجعة الرد قبل إرساله، فالهاتف يحتفظ بأول رد يصله.',
-  correctionHint: 'لا يصل التصحيح إلى المرسل إلا إذا لم يكن هاتفه قد استلم الرد السابق.',
+  replyHint: 'يُرجى مراجعة الرد قبل إرساله، فقد يعمل به المرسل قبل أن يرى أي تصحيح.',
+  correctionHint:
+    'يحل التصحيح محل الرد عندما يفتح المرسل «رسائلي» في المرة القادمة. لا يصله إشعار، فيُرجى توضيح ما تغيّر.',
   currentReply: 'الرد الذي أُرسل',
   prescribingReminder:
     'لا نصف في ردودنا أدوية ولا جرعات، لأن ذلك يحتاج إلى فحص الحالة. يُحال السائل إلى طبيبه، أو إلى الطوارئ إن بدت الحالة عاجلة.',

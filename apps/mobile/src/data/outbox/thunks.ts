@@ -58,14 +58,18 @@ export function removeItem(item: OutboxItem): AppThunk {
   };
 }
 
-/** Polls each unanswered message once. Resolves to false when any poll failed. */
-export function pollReplies(signal: AbortSignal): AppThunk<Promise<boolean>> {
+/** Fetches the reply of each message in `messageStatus`. Resolves to false when any poll failed. */
+export function pollReplies(
+  messageStatus: 'sent' | 'answered',
+  signal: AbortSignal,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { httpClient }) => {
     const results = await Promise.allSettled(
       selectMessagesNewestFirst(getState()).map(async (message) => {
-        if (message.status !== 'sent' || message.serverId === null) return;
+        if (message.status !== messageStatus || message.serverId === null) return;
         const reply = await fetchReply(httpClient, message.serverId, signal);
-        if (reply !== null) await dispatch(updateItem({ ...message, status: 'answered', reply }));
+        if (reply === null || reply === message.reply) return;
+        await dispatch(updateItem({ ...message, status: 'answered', reply }));
       }),
     );
     return results.every(({ status }) => status === 'fulfilled');

@@ -27,12 +27,14 @@ export function useReplyPolling(): { hasPollFailed: boolean } {
       let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
       async function runPoll(): Promise<void> {
-        const hasSucceeded = await dispatch(pollReplies(abortController.signal));
+        const hasSucceeded = await dispatch(pollReplies('sent', abortController.signal));
         if (abortController.signal.aborted) return;
         setHasPollFailed(!hasSucceeded);
         timeoutId = setTimeout(runPoll, POLL_INTERVAL_MS);
       }
 
+      // The team can correct a reply, so answered messages are refreshed once.
+      void dispatch(pollReplies('answered', abortController.signal));
       void runPoll();
       return () => {
         abortController.abort();
