@@ -118,9 +118,13 @@ describe('active insulin prefill', () => {
   });
 
   test('finds the carbs of a dose whose action has almost ended', () => {
-    const entries = [createClinicalEntry(320, { carbsG: 40 }), createRapidDoseEntry(290, 2)];
+    const entries = [createClinicalEntry(305, { carbsG: 40 }), createRapidDoseEntry(275, 4)];
 
     expect(calculateDefault(entries).defaultUnits).toBe(0);
+  });
+
+  test('ignores a remainder that would be displayed as 0', () => {
+    expect(calculateDefault([createRapidDoseEntry(290, 2)]).defaultUnits).toBe(0);
   });
 
   test('does not treat 0 g as food', () => {

@@ -6,6 +6,7 @@ import {
   type ClinicalEntry,
   type InsulinDose,
 } from './log-entries';
+import { roundToDecimals } from './rounding';
 import { MINUTE_MS } from './time';
 import { isValidStoredValue } from './validation';
 
@@ -64,6 +65,8 @@ export function calculateDefaultActiveInsulin(input: {
   let otherDoseUnits = 0;
   for (const dose of getRapidDoses(entries)) {
     const activeUnits = calculateActiveInsulin({ doses: [dose], nowMs, durationMinutes });
+    // A remainder displayed as 0 would lower the total by a whole increment for no visible reason.
+    if (roundToDecimals(activeUnits, 2) === 0) continue;
     if (meals.some((meal) => Math.abs(meal.takenAt - dose.takenAtMs) <= mealWindowMs)) {
       mealDoseUnits += activeUnits;
     } else {

@@ -15,10 +15,12 @@ const SECOND_MS = 1000;
 type RecheckCardProps = {
   /** Omitted on a screen that has its own glucose field. */
   onEnterReading?: () => void;
+  /** Hides the request for a reading; a countdown that still runs stays visible. */
+  hasTypedReading?: boolean;
 };
 
 /** Counts down from a saved low treatment, then asks for a reading until one is logged. */
-export function RecheckCard({ onEnterReading }: RecheckCardProps): ReactNode {
+export function RecheckCard(props: RecheckCardProps): ReactNode {
   const { getNowMs } = useServices();
   const entries = useAppSelector(selectRecentEntries);
   const { targetLowMgdl } = useAppSelector(selectTargetRange);
@@ -26,18 +28,19 @@ export function RecheckCard({ onEnterReading }: RecheckCardProps): ReactNode {
 
   return (
     recheck.kind !== 'none' && (
-      <Countdown
-        treatedAtMs={recheck.treatedAtMs}
-        dueAtMs={recheck.dueAtMs}
-        onEnterReading={onEnterReading}
-      />
+      <Countdown treatedAtMs={recheck.treatedAtMs} dueAtMs={recheck.dueAtMs} {...props} />
     )
   );
 }
 
 type CountdownProps = RecheckCardProps & { treatedAtMs: number; dueAtMs: number };
 
-function Countdown({ treatedAtMs, dueAtMs, onEnterReading }: CountdownProps): ReactNode {
+function Countdown({
+  treatedAtMs,
+  dueAtMs,
+  onEnterReading,
+  hasTypedReading,
+}: CountdownProps): ReactNode {
   const { t, language } = useTranslation();
   const nowMs = useNowMs(SECOND_MS);
   const remainingSeconds = Math.ceil((dueAtMs - nowMs) / SECOND_MS);
@@ -48,7 +51,8 @@ function Countdown({ treatedAtMs, dueAtMs, onEnterReading }: CountdownProps): Re
     ? t('recheck.treatedAt', { time: formatRecentTime(treatedAtMs, nowMs, language) })
     : t('recheck.dueAt', { time: formatDate(dueAtMs, 'time', language) });
 
-  useAnnouncement(isDue ? title : null);
+  useAnnouncement(isDue && !hasTypedReading ? title : null);
+  if (isDue && hasTypedReading) return null;
 
   return (
     <Card className="gap-2.5">

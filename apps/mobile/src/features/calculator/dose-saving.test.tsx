@@ -132,6 +132,16 @@ describe('expiry of a reading', () => {
     expect(screen.getByText('The reading was cleared after 10 minutes')).toBeOnTheScreen();
   });
 
+  test('does not ask for a log entry ahead of treating a low', async () => {
+    await openCalculator('meal');
+    await fillMeal('192', '60');
+    await advanceTime(10 * MINUTE_MS);
+
+    await openTab('Low treatment');
+
+    expect(screen.queryByText(/add it to My Log first/)).toBeNull();
+  });
+
   test('is not postponed by an edit to another field', async () => {
     await openCalculator('meal');
     await fillMeal('192', '60');

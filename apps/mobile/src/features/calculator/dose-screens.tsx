@@ -69,7 +69,8 @@ function DoseScreenContent({ tab }: { tab: DoseTab }): ReactNode {
           tone="neutral"
           icon="clock"
           title={t('calculator.expired.title', { minutes: THRESHOLDS.glucoseExpiryMinutes })}
-          description={t('calculator.expired.description')}
+          // Nothing, not even an unlogged dose, comes before treating a low.
+          description={tab === 'low' ? undefined : t('calculator.expired.description')}
         />
       )}
       {hasFactorEdits && outcome.kind === 'dose' && tab !== 'low' && (

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { saveResult, type CalculatorResult } from '../../data/dose-draft/thunks';
 import { useAppDispatch } from '../../data/hooks';
@@ -9,6 +9,7 @@ export function useSaveResult(): AsyncAction<[CalculatorResult]> {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
 
   return useAsyncAction(async (result: CalculatorResult) => {
     const isSaved = await dispatch(saveResult(result));
@@ -16,6 +17,6 @@ export function useSaveResult(): AsyncAction<[CalculatorResult]> {
     Keyboard.dismiss();
     showSuccess(t('calculator.dose.saved'));
     // A low can be saved from any tab, and its countdown is on Low treatment.
-    if (result.tab === 'low') router.navigate('/calculator/low');
+    if (result.tab === 'low' && navigation.isFocused()) router.navigate('/calculator/low');
   });
 }

@@ -3,7 +3,7 @@ import {
   type FactorConfirmationReason,
   type ProfileFactors,
 } from '@miqdar/clinical';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getFactorUnit } from '../../../components/factor-text';
@@ -45,6 +45,7 @@ export function useFactorsForm(): FactorsForm {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const profile = useAppSelector(selectActiveProfile);
   const unit = useAppSelector(selectGlucoseUnit);
   const edits = useAppSelector(selectFactorEdits);
@@ -61,7 +62,7 @@ export function useFactorsForm(): FactorsForm {
     discardEdits();
     showSuccess(t('factors.saved'));
     const isFirstSave = profile.carbRatio === null && newFactors.carbRatio !== null;
-    if (isFirstSave) router.navigate('/calculator/meal');
+    if (isFirstSave && navigation.isFocused()) router.navigate('/calculator/meal');
   });
 
   function applyEdits(newEdits: FactorEdits): void {

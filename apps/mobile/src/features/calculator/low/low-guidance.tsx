@@ -1,4 +1,11 @@
-import { classifyGlucose, formatGlucose, type GlucoseReading } from '@miqdar/clinical';
+import {
+  classifyGlucose,
+  formatGlucose,
+  getRecheckState,
+  MINUTE_MS,
+  THRESHOLDS,
+  type GlucoseReading,
+} from '@miqdar/clinical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GlucoseClassBadge } from '../../../components/glucose-badge';
@@ -14,8 +21,9 @@ import { SafetyPageRow } from './safety-page-row';
 type LowGuidanceProps = { snapshot: DoseSnapshot; reading: GlucoseReading | null };
 
 /** The content of Low treatment while `reading` is missing or is not a low. */
-export function LowGuidance({ snapshot: { profile, unit }, reading }: LowGuidanceProps): ReactNode {
+export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode {
   const { t } = useTranslation();
+  const { profile, unit } = snapshot;
   const lowLimit = {
     targetLow: formatGlucose(profile.targetLow, unit),
     unit: t(`glucose.units.${unit}`),
@@ -29,7 +37,14 @@ export function LowGuidance({ snapshot: { profile, unit }, reading }: LowGuidanc
           description={t('calculator.low.notLowDescription', lowLimit)}
         />
       )}
-      <RecheckCard />
+      {reading !== null && hasRecovered(snapshot, reading) && (
+        <Banner
+          icon="bowl"
+          title={t('safety.low.steps.eat.title')}
+          description={t('safety.low.steps.eat.description')}
+        />
+      )}
+      <RecheckCard hasTypedReading={reading !== null} />
       {reading === null && (
         <Banner
           icon="cup"
@@ -42,6 +57,17 @@ export function LowGuidance({ snapshot: { profile, unit }, reading }: LowGuidanc
         <SafetyPageRow topic="low" title={t('calculator.low.steps')} />
       </ListGroup>
     </>
+  );
+}
+
+/** True when `reading` is in range and is the first since a recently treated low. */
+function hasRecovered({ profile, entries, nowMs }: DoseSnapshot, reading: GlucoseReading): boolean {
+  const { targetLow: targetLowMgdl, targetHigh: targetHighMgdl } = profile;
+  const recheck = getRecheckState({ entries, nowMs, targetLowMgdl });
+  return (
+    recheck.kind !== 'none' &&
+    nowMs - recheck.treatedAtMs <= THRESHOLDS.recentLowMinutes * MINUTE_MS &&
+    classifyGlucose(reading, { targetLowMgdl, targetHighMgdl }) === 'inRange'
   );
 }
 

@@ -36,7 +36,7 @@ export function LowResult({ snapshot, outcome: { reading, plan } }: LowResultPro
           saveAction.run({ tab: 'low', reading, carbsG: plan.carbsG, insulinUnits: 0 })
         }
       />
-      <RecheckCard />
+      <RecheckCard hasTypedReading />
       <ListGroup>
         {!plan.isDoctorAmount && (
           <ListRow
