@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { formatCsv } from './csv-download';
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '=1\n2'])(
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '=1\n2', '＝1+1'])(
   'the cell %j starts with an apostrophe',
   (cell) => {
     expect(formatCsv([[cell]])).toBe(`\ufeff"'${cell}"\r\n`);

@@ -4,9 +4,9 @@ import Papa from 'papaparse';
 type Cell = string | number | null;
 
 // Papa Parse's default pattern misses a formula that contains a line break or follows a space.
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
 // Where the list separator is a semicolon, Excel also starts a cell after one of these, quoted or not.
-const EMBEDDED_FORMULA_PATTERN = /[;\t\r\n](?=[ "]*[=+\-@])/g;
+const EMBEDDED_FORMULA_PATTERN = /[;\t\r\n](?=[ "]*[=+\-@＝＋－＠])/g;
 
 function escapeEmbeddedFormulas(cell: Cell): Cell {
   return typeof cell === 'string'
