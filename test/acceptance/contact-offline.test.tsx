@@ -9,7 +9,7 @@ import {
   pressButton,
   restartApp,
   typeText,
-  waitForIo,
+  waitForText,
 } from '../support/launch-app';
 
 const QUESTION = 'When do I test after sport?';
@@ -34,10 +34,6 @@ async function sendQuestion(question = QUESTION): Promise<void> {
   await typeText('Your name', 'Mona');
   await typeText('Your question', question);
   await pressButton('Send');
-}
-
-function waitForText(text: string): Promise<void> {
-  return waitForIo(() => expect(screen.queryByText(text)).not.toBeNull());
 }
 
 async function openSentMessage(): Promise<FakeDevice> {

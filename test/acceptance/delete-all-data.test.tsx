@@ -7,6 +7,7 @@ import type { Seed } from '../../dev/demo-data/seed';
 import { FACTORS, NOW_MS } from '../support/fixtures';
 import { launchApp, pressButton, pressControl, restartApp } from '../support/launch-app';
 import { OAT_BAR } from '../support/food-fixtures';
+import { deleteAllData } from '../support/setup-screens';
 
 const SEED: Seed = {
   profiles: [{ ...FACTORS, name: 'Layla' }],
@@ -21,11 +22,6 @@ function readDatabaseFiles(): string {
   return readdirSync(databaseDirectory)
     .map((fileName) => readFileSync(join(databaseDirectory, fileName), 'latin1'))
     .join('');
-}
-
-async function deleteAllData(): Promise<void> {
-  await pressButton('Delete all my data');
-  await pressButton('Delete everything');
 }
 
 describe('acceptance check 11: delete all data', () => {

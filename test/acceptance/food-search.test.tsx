@@ -11,6 +11,7 @@ import {
   restartApp,
   typeText,
 } from '../support/launch-app';
+import { acceptDisclaimer, deleteAllData, openDisclaimer } from '../support/setup-screens';
 
 describe('acceptance check 8: food search offline', () => {
   test('finds bundled rice with its serving, carbs and points', async () => {
@@ -50,12 +51,9 @@ describe('acceptance check 11: foods after "Delete all my data"', () => {
   async function deleteAllDataAndReturn(): Promise<void> {
     await pressControl('tab', 'Home');
     await pressButton('Settings');
-    await pressButton(/^Delete all my data/);
-    await pressButton('Delete everything');
-    await pressButton('Continue in English');
-    await pressButton('Continue');
-    await pressControl('checkbox', /I understand/);
-    await pressButton('Start');
+    await deleteAllData();
+    await openDisclaimer();
+    await acceptDisclaimer();
     await pressButton('Food Search');
   }
 

@@ -10,16 +10,7 @@ import {
   restartApp,
   typeText,
 } from '../support/launch-app';
-
-async function openDisclaimer(): Promise<void> {
-  await pressButton('Continue in English');
-  await pressButton('Continue');
-}
-
-async function acceptDisclaimer(): Promise<void> {
-  await pressControl('checkbox', /I understand/);
-  await pressButton('Start');
-}
+import { acceptDisclaimer, openDisclaimer } from '../support/setup-screens';
 
 describe('acceptance check 1: fresh install', () => {
   test('opens first-run setup instead of Home', async () => {

@@ -37,13 +37,22 @@ async function getStatusCode(url: string): Promise<number> {
   return (await app.inject(url)).statusCode;
 }
 
-test('GET /health follows the availability of PostgreSQL', async () => {
+test('GET /health responds with 200 while PostgreSQL is available', async () => {
   expect(await getStatusCode('/health')).toBe(200);
+});
 
+test('GET /health responds with 503 during an outage', async () => {
   proxy.setAvailable(false);
+
   expect(await getStatusCode('/health')).toBe(503);
+});
+
+test('GET /health responds with 200 after an outage', async () => {
+  proxy.setAvailable(false);
+  await app.inject('/health');
 
   proxy.setAvailable(true);
+
   expect(await getStatusCode('/health')).toBe(200);
 });
 

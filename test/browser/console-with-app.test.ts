@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from './support/open-app';
 import { openConsole } from './support/open-console';
+import { countVisibleText, pressButton } from './support/page-actions';
 
 type Pages = { consolePage: Page; appPage: Page };
 
@@ -11,16 +12,8 @@ const QUESTION = 'What should I <b>pack</b> for a school trip?';
 const REPLY = 'Please see our <i>new</i> article.';
 const RICE_NAME = /^White rice, cooked/;
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 function followLink(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('link', { name }).first().click();
-}
-
-function countVisibleText(page: Page, text: string): Promise<number> {
-  return page.getByText(text).filter({ visible: true }).count();
 }
 
 function waitForNotice(consolePage: Page, text: string): Promise<void> {

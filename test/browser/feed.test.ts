@@ -9,6 +9,7 @@ import { createVideo } from '../../apps/backend/src/feed/videos';
 import { createFoodInput, createPublishedArticle, createVideoInput } from '../api/fixtures';
 import { startBackend, type TestBackend } from '../api/start-backend';
 import { openApp } from './support/open-app';
+import { countVisibleText, pressButton } from './support/page-actions';
 
 const SEED_ARTICLE_TITLE = 'My child’s glucose is low. What do I do?';
 
@@ -19,14 +20,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => backend.close());
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
-function countVisibleText(page: Page, text: string): Promise<number> {
-  return page.getByText(text).filter({ visible: true }).count();
-}
 
 /** A phone starts playback by itself; in a browser, the space key presses the play control. */
 async function expectVideoToPlay(page: Page): Promise<void> {

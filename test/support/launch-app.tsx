@@ -84,3 +84,7 @@ export async function waitForIo(assertion: () => unknown): Promise<void> {
     await advanceTime(0);
   }
 }
+
+export function waitForText(text: string): Promise<void> {
+  return waitForIo(() => screen.getByText(text));
+}

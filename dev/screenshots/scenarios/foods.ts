@@ -66,27 +66,27 @@ function createSeed(language: Language): Seed {
 }
 
 type FoodsPage = {
-  press: (labelKey: TranslationKey) => Promise<void>;
+  pressButton: (labelKey: TranslationKey) => Promise<void>;
   pressText: (text: string) => Promise<void>;
-  choose: (labelKey: TranslationKey) => Promise<void>;
-  fill: (labelKey: TranslationKey, text: string) => Promise<void>;
+  chooseOption: (labelKey: TranslationKey) => Promise<void>;
+  fillField: (labelKey: TranslationKey, text: string) => Promise<void>;
   openFood: (food: Food) => Promise<void>;
 };
 
 function createFoodsPage(page: Page, { t, language }: ScenarioContext): FoodsPage {
   const pressText: FoodsPage['pressText'] = (name) =>
     page.getByRole('button', { name }).first().click();
-  const fill: FoodsPage['fill'] = (labelKey, text) =>
+  const fillField: FoodsPage['fillField'] = (labelKey, text) =>
     page.getByLabel(t(labelKey), { exact: true }).filter({ visible: true }).fill(text);
   return {
     pressText,
-    fill,
-    press: (labelKey) =>
+    fillField,
+    pressButton: (labelKey) =>
       page
         .getByRole('button', { name: t(labelKey), exact: true })
         .last()
         .click(),
-    choose: (labelKey) => page.getByRole('radio', { name: t(labelKey) }).click(),
+    chooseOption: (labelKey) => page.getByRole('radio', { name: t(labelKey) }).click(),
     async openFood(food) {
       await fillField('foods.search.label', getLocalizedName(food, language));
       await pressText(getLocalizedName(food, language));
@@ -97,7 +97,10 @@ function createFoodsPage(page: Page, { t, language }: ScenarioContext): FoodsPag
 const captureSearch: Scenario = async (context) => {
   const { t, language, openApp, capture } = context;
   const page = await openApp({ path: '/foods', seed: createSeed(language) });
-  const { press, pressText, choose, fill, openFood } = createFoodsPage(page, context);
+  const { pressButton, pressText, chooseOption, fillField, openFood } = createFoodsPage(
+    page,
+    context,
+  );
   await page.getByText(TEXTS[language].lunch).waitFor();
   await capture('suggestions');
 
@@ -105,41 +108,41 @@ const captureSearch: Scenario = async (context) => {
   await pressText(getLocalizedName(RICE, language));
   await fillField('foods.detail.portion', '2');
   await capture('detail');
-  await press('foods.addToMeal');
+  await pressButton('foods.addToMeal');
   await openFood(KOSHARI);
   await fillField('foods.detail.portion', '150');
   await page.getByText(t('quantity.errors.outOfRange', { min: 0.1, max: 50 })).waitFor();
   await capture('detail-invalid');
-  await choose('foods.detail.byWeight');
+  await chooseOption('foods.detail.byWeight');
   await fillField('foods.detail.weight', '150');
   await capture('detail-weight');
-  await press('foods.addToMeal');
+  await pressButton('foods.addToMeal');
   await fillField('foods.search.label', TEXTS[language].query);
   await page.clock.fastForward('00:05');
   await capture('results');
 
   await pressText(t('foods.foodCount', { count: 2 }));
   await capture('meal');
-  await press('foods.savedMeals.save');
+  await pressButton('foods.savedMeals.save');
   await capture('meal-save');
   await fillField('foods.savedMeals.name', TEXTS[language].lunch);
-  await press('common.save');
-  await press('foods.meal.clear');
+  await pressButton('common.save');
+  await pressButton('foods.meal.clear');
   await page.clock.fastForward('00:05');
   await capture('meal-clear');
-  await press('foods.meal.confirmClear');
+  await pressButton('foods.meal.confirmClear');
   await capture('meal-empty');
 
-  await press('foods.meal.addFood');
-  await press('common.clearSearch');
+  await pressButton('foods.meal.addFood');
+  await pressButton('common.clearSearch');
   await pressText(TEXTS[language].lunch);
   await capture('saved-meal');
-  await press('foods.savedMeals.use');
-  await press('foods.useInMealDose');
+  await pressButton('foods.savedMeals.use');
+  await pressButton('foods.useInMealDose');
   await capture('meal-dose');
   await page.getByRole('tab', { name: t('shell.tabs.foods') }).click();
   await pressText(TEXTS[language].breakfast);
-  await press('foods.meal.replace');
+  await pressButton('foods.meal.replace');
   await capture('review');
   await pressText(getLocalizedName(CORN_FLAKES, language));
   await capture('review-changed-food');
@@ -148,54 +151,57 @@ const captureSearch: Scenario = async (context) => {
 const captureUserFoods: Scenario = async (context) => {
   const { t, language, openApp, capture } = context;
   const page = await openApp({ path: '/foods' });
-  const { press, pressText, choose, fill, openFood } = createFoodsPage(page, context);
+  const { pressButton, pressText, chooseOption, fillField, openFood } = createFoodsPage(
+    page,
+    context,
+  );
   await page.getByText(t('foods.sources.title')).waitFor();
   await capture('categories');
   await pressText(t('foods.search.allCategories'));
   await capture('category-menu');
   await page.getByRole('dialog').getByText(getLocalizedName(FOOD_CATEGORIES[1], language)).click();
   await capture('category');
-  await press('foods.search.allCategories');
+  await pressButton('foods.search.allCategories');
   await pressText(t('foods.sources.title'));
   await capture('sources');
-  await press('common.back');
+  await pressButton('common.back');
 
   await fillField('foods.search.label', TEXTS[language].dish);
   await capture('no-results');
-  await press('foods.search.addMissingFood');
+  await pressButton('foods.search.addMissingFood');
   await capture('add-food');
   await pressText(t('foods.form.recipe.newTitle'));
-  await press('common.save');
+  await pressButton('common.save');
   await capture('recipe-invalid');
   for (const ingredient of [RAW_RICE, EGGPLANT]) {
-    await press('foods.recipe.addIngredient');
+    await pressButton('foods.recipe.addIngredient');
     await openFood(ingredient);
     await fillField('foods.detail.portion', '3');
     if (ingredient === RAW_RICE) await capture('ingredient');
-    await press('foods.recipe.addToRecipe');
+    await pressButton('foods.recipe.addToRecipe');
   }
   await fillField('foods.recipe.servingCount', '8');
   await capture('recipe');
-  await press('common.save');
+  await pressButton('common.save');
 
-  await press('common.clearSearch');
-  await press('foods.form.add');
+  await pressButton('common.clearSearch');
+  await pressButton('foods.form.add');
   await pressText(t('foods.form.label.newTitle'));
   await fillField('foods.form.name', TEXTS[language].snack);
   await fillField('foods.form.labelCarbs.perServing', '68');
   await fillField('foods.form.servingWeight', '25');
-  await press('common.save');
+  await pressButton('common.save');
   await page.clock.fastForward('00:05');
   await capture('label-invalid');
-  await choose('foods.form.bases.per100G');
+  await chooseOption('foods.form.bases.per100G');
   await capture('label');
-  await press('common.save');
+  await pressButton('common.save');
   await page.getByRole('checkbox', { name: t('foods.search.userFoods') }).click();
   await page.clock.fastForward('00:05');
   await capture('user-foods');
   await page.getByRole('checkbox', { name: t('foods.search.favorites') }).click();
   await capture('no-favorites');
-  await press('foods.search.clearFilters');
+  await pressButton('foods.search.clearFilters');
   await pressText(TEXTS[language].snack);
   await capture('user-food-detail');
 };

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { DAY_MS } from '@miqdar/clinical';
 import { startFakeInboxServer, type FakeInboxServer } from '../../../../test/api/fake-inbox-server';
 import { FakeDevice } from '../../../../test/support/fake-device';
 import { NOW_MS } from '../../../../test/support/fixtures';
@@ -18,7 +19,6 @@ const REGISTRATION = {
   phone: '+201001234567',
   consent: true,
 } as const;
-const ONE_DAY_MS = 86_400_000;
 
 let inbox: FakeInboxServer;
 let device: FakeDevice;
@@ -177,7 +177,7 @@ describe('failures', () => {
   test('fails after the fifth retry', async () => {
     await failAttempts(6);
 
-    await jest.advanceTimersByTimeAsync(ONE_DAY_MS);
+    await jest.advanceTimersByTimeAsync(DAY_MS);
 
     expect(getItem().status).toBe('failed');
     expect(getAttemptCount()).toBe(6);
@@ -211,7 +211,7 @@ describe('pausing and resuming', () => {
     await failAttempts(1);
 
     device.setOnline(false);
-    await jest.advanceTimersByTimeAsync(ONE_DAY_MS);
+    await jest.advanceTimersByTimeAsync(DAY_MS);
 
     expect(getAttemptCount()).toBe(1);
   });
@@ -222,7 +222,7 @@ describe('pausing and resuming', () => {
     await waitUntil(() => inbox.requests.length === 1);
 
     device.setOnline(false);
-    await jest.advanceTimersByTimeAsync(ONE_DAY_MS);
+    await jest.advanceTimersByTimeAsync(DAY_MS);
 
     expect(getItem()).toMatchObject({ status: 'pending', failedAttemptCount: 0 });
   });

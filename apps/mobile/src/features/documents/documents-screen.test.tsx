@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../../../../../test/support/launch-app';
 import { createRatioPeriod } from '../../../../../test/support/ratio-periods';
+import { deleteAllData } from '../../../../../test/support/setup-screens';
 
 const LAYLA = { name: 'Layla', ...FACTORS };
 const SEED = { profiles: [LAYLA], entries: [{ takenAt: NOW_MS, glucoseMgdl: 142 }] };
@@ -99,8 +100,7 @@ test('"Delete all my data" deletes an exported CSV file', async () => {
   expect(device.files.textFiles).toMatchObject([{ fileName: 'Log-Layla-2027-01-10.csv' }]);
 
   await restartApp(device, '/settings');
-  await pressButton('Delete all my data');
-  await pressButton('Delete everything');
+  await deleteAllData();
 
   expect(device.files.textFiles).toEqual([]);
 });

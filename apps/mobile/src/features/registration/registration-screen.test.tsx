@@ -11,7 +11,7 @@ import {
   pressControl,
   restartApp,
   typeText,
-  waitForIo,
+  waitForText,
 } from '../../../../../test/support/launch-app';
 
 let inbox: FakeInboxServer;
@@ -35,10 +35,6 @@ async function fillForm(): Promise<void> {
 async function sendWithConsent(): Promise<void> {
   await pressControl('checkbox', /I agree to share/);
   await pressButton('Send');
-}
-
-function waitForText(text: string): Promise<void> {
-  return waitForIo(() => expect(screen.queryByText(text)).not.toBeNull());
 }
 
 test('sends a local number typed in Arabic-Indic digits in international form', async () => {

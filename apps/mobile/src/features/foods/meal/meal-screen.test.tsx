@@ -47,7 +47,7 @@ describe('hand-over to Meal dose', () => {
     expect(screen.getByLabelText('Meal carbs')).toHaveDisplayValue('44.2');
   });
 
-  test('logs the total with the names of the foods, then empties the meal', async () => {
+  test('logs the total with the names of the foods', async () => {
     const device = await launchFoodSearch(ROWS);
     await addRiceAndBar();
     await pressRow('Meal: 2 foods');
@@ -59,7 +59,18 @@ describe('hand-over to Meal dose', () => {
     expect(device.getRows('log_entries')).toMatchObject([
       { carbs_g: 64.2, note: 'White rice, cooked + Oaty bar' },
     ]);
+  });
+
+  test('empties the meal once its dose is saved', async () => {
+    const device = await launchFoodSearch(ROWS);
+    await addRiceAndBar();
+    await pressRow('Meal: 2 foods');
+    await pressButton('Use in Meal dose');
+    await fillField('Current glucose', '120');
+    await saveDose();
+
     await pressControl('tab', 'Foods');
+
     expect(screen.queryByText(/^Meal: /)).toBeNull();
   });
 
