@@ -1,3 +1,4 @@
+import { calculateMean, calculateSum } from './aggregates';
 import type { GlucoseReading } from './glucose';
 import { getEntryReading, type ClinicalEntry } from './log-entries';
 import { roundToDecimals } from './rounding';
@@ -32,7 +33,7 @@ export function calculateContextAverages<Context>(
     return {
       context,
       readingCount: readings.length,
-      meanMgdl: valuesMgdl.length > 0 ? calculateSum(valuesMgdl) / valuesMgdl.length : null,
+      meanMgdl: calculateMean(valuesMgdl),
     };
   });
 }
@@ -51,8 +52,4 @@ export function calculateEntryTotals(entries: readonly ClinicalEntry[]): EntryTo
 function calculateTotal(values: readonly (number | null)[]): number | null {
   const loggedValues = values.filter((value) => value !== null);
   return loggedValues.length > 0 ? roundToDecimals(calculateSum(loggedValues), 2) : null;
-}
-
-function calculateSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -1,3 +1,4 @@
+import { calculateMean } from './aggregates';
 import type { GlucoseReading } from './glucose';
 import {
   findLowTreatments,
@@ -8,7 +9,7 @@ import {
 import { calculateEntryTotals, type EntryTotals } from './log-statistics';
 import { MINUTE_MS } from './time';
 
-export const MIN_MEDIAN_READING_COUNT = 5;
+const MIN_MEDIAN_READING_COUNT = 5;
 const RECHECK_WINDOW_MS = 60 * MINUTE_MS;
 
 export type DailyAverage = { mean: number | null; dayCount: number };
@@ -29,8 +30,7 @@ export function calculateDailyAverage(
   const values = dailyTotals
     .map((totals) => totals[quantityName])
     .filter((value) => value !== null);
-  const sum = values.reduce((total, value) => total + value, 0);
-  return { mean: values.length > 0 ? sum / values.length : null, dayCount: values.length };
+  return { mean: calculateMean(values), dayCount: values.length };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { calculateMean, calculateSampleStandardDeviation } from './aggregates';
 import {
   classifyGlucose,
   GLUCOSE_CLASSES,
@@ -28,8 +29,6 @@ export function calculateGlucoseStatistics(
   for (const reading of readings) classCounts[classifyGlucose(reading, targetRange)] += 1;
 
   const values = readings.filter((reading) => typeof reading === 'number');
-  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
-  const squaredDeviationSum = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
 
   return {
     readingCount: readings.length,
@@ -37,9 +36,8 @@ export function calculateGlucoseStatistics(
     lowCount: classCounts.veryLow + classCounts.low,
     classCounts,
     classPercents: calculateClassPercents(classCounts, readings.length),
-    meanMgdl: values.length > 0 ? mean : null,
-    standardDeviationMgdl:
-      values.length > 1 ? Math.sqrt(squaredDeviationSum / (values.length - 1)) : null,
+    meanMgdl: calculateMean(values),
+    standardDeviationMgdl: calculateSampleStandardDeviation(values),
   };
 }
 

@@ -11,7 +11,6 @@ export const radii = {
 export const spacing = { screen: 18, card: 16, gap: 12, touch: 44, control: 52 } as const;
 
 export const shadows = {
-  low: '0px 1px 3px rgba(17, 40, 44, 0.06)',
   medium: '0px 3px 12px rgba(17, 40, 44, 0.07)',
   high: '0px 8px 24px rgba(17, 40, 44, 0.16)',
 } as const;

@@ -3,7 +3,7 @@ import { isBlank, parseDecimal } from '@miqdar/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
-import { Button, ErrorBanner, Icon, Text, TextField, type TextFieldProps } from '../ui';
+import { Icon, Text, TextField, type TextFieldProps } from '../ui';
 
 /** Returns null for an empty field, and NaN, which every number schema refuses, for other text. */
 export function parseOptionalNumber(text: string): number | null {
@@ -35,17 +35,5 @@ export function PrivacyNote({ children }: { children: string }): ReactNode {
         {children}
       </Text>
     </View>
-  );
-}
-
-type SendFooterProps = { isPending: boolean; hasFailed: boolean; onSend: () => void };
-
-export function SendFooter({ isPending, hasFailed, onSend }: SendFooterProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      {hasFailed && <ErrorBanner message={t('common.saveFailed')} />}
-      <Button label={t('outbox.send')} isPending={isPending} onPress={onSend} />
-    </>
   );
 }

@@ -5,12 +5,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { object, pipe, string, transform, type input } from 'zod/mini';
-import {
-  parseOptionalNumber,
-  PrivacyNote,
-  SenderNameField,
-  SendFooter,
-} from '../../components/inbox-form';
+import { parseOptionalNumber, PrivacyNote, SenderNameField } from '../../components/inbox-form';
 import { OfflineBanner } from '../../components/offline-banner';
 import { useAppDispatch, useAppSelector } from '../../data/hooks';
 import { selectLastSenderName } from '../../data/outbox/slice';
@@ -22,6 +17,7 @@ import {
   Card,
   navigateBack,
   NumberField,
+  SaveButton,
   Screen,
   ScreenBody,
   useAsyncAction,
@@ -78,7 +74,11 @@ export function ContactScreen(): ReactNode {
     >
       <ScreenBody
         footer={
-          <SendFooter {...sendState} onSend={handleSubmit((fields) => sendMessage(fields))} />
+          <SaveButton
+            label={t('outbox.send')}
+            {...sendState}
+            onPress={handleSubmit((fields) => sendMessage(fields))}
+          />
         }
       >
         <OfflineBanner description={t('outbox.offlineDescription')} />

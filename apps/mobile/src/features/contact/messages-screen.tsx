@@ -12,7 +12,7 @@ import { removeItem } from '../../data/outbox/thunks';
 import { useTranslation } from '../../i18n';
 import {
   Banner,
-  ConfirmDialog,
+  DeleteDialog,
   EmptyState,
   IconButton,
   navigateBack,
@@ -78,9 +78,7 @@ export function MessagesScreen(): ReactNode {
         />
       </OutboxGate>
       {messageToDelete && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
+        <DeleteDialog
           title={t('contact.messages.deleteTitle')}
           message={t('contact.messages.deleteDescription')}
           confirmLabel={t('contact.messages.deleteConfirm')}

@@ -2,7 +2,7 @@ import { INBOX_LIMITS, RELATIONS, type RegistrationFields } from '@miqdar/api-co
 import { type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { PrivacyNote, SenderNameField, SendFooter } from '../../components/inbox-form';
+import { PrivacyNote, SenderNameField } from '../../components/inbox-form';
 import { OfflineBanner } from '../../components/offline-banner';
 import { useAppDispatch } from '../../data/hooks';
 import { enqueueRegistration } from '../../data/outbox/thunks';
@@ -12,11 +12,11 @@ import {
   Banner,
   Card,
   Checkbox,
-  Field,
   FieldError,
   NumberField,
+  SaveButton,
   ScreenBody,
-  SegmentedControl,
+  SegmentedField,
   useAsyncAction,
   useDiscardGuard,
   useFormField,
@@ -57,7 +57,11 @@ export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): 
     <>
       {/* The checkbox can be scrolled out of view, so its error stays beside the button. */}
       {errors.consent && <FieldError message={t('registration.errors.consent')} />}
-      <SendFooter {...sendState} onSend={handleSubmit((fields) => sendDetails(fields))} />
+      <SaveButton
+        label={t('outbox.send')}
+        {...sendState}
+        onPress={handleSubmit((fields) => sendDetails(fields))}
+      />
     </>
   );
 
@@ -89,17 +93,16 @@ export function RegistrationForm({ onSubmitted }: { onSubmitted: () => void }): 
           error={phoneField.error && t('registration.errors.phone')}
         />
         <View className="flex-row flex-wrap gap-gap">
-          <Field label={t('registration.relation')} className="grow basis-[170px]">
-            <SegmentedControl
-              accessibilityLabel={t('registration.relation')}
-              options={RELATIONS.map((value) => ({
-                value,
-                label: t(`registration.relations.${value}`),
-              }))}
-              value={relationField.value}
-              onChange={relationField.onChange}
-            />
-          </Field>
+          <SegmentedField
+            label={t('registration.relation')}
+            className="grow basis-[170px]"
+            options={RELATIONS.map((value) => ({
+              value,
+              label: t(`registration.relations.${value}`),
+            }))}
+            value={relationField.value}
+            onChange={relationField.onChange}
+          />
           {relationField.value === 'parent' && (
             <NumberField
               label={t('registration.childBirthYear')}

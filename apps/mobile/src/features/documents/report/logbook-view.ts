@@ -1,9 +1,10 @@
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import type { ExportedEntry } from '../../../data/documents/repository';
 import { formatDate } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
 import { formatClockTime } from '../numeric-dates';
 import { filterEntriesInSlot, TIME_SLOTS, type ReportDay } from './report-days';
-import { createReadingView, MISSING_VALUE, type ReadingView } from './report-text';
+import { createReadingView, type ReadingView } from './report-text';
 
 /** A table of this many lines fits on a page, where a row's padding counts as half a line. */
 const MAX_TABLE_LINE_COUNT = 66;

@@ -1,4 +1,5 @@
 import { findLowEvents } from '@miqdar/clinical';
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import type { ExportedEntry } from '../../../data/documents/repository';
 import { getDayRange } from '../../../data/log/local-days';
 import { formatDate } from '../../../i18n';
@@ -11,12 +12,7 @@ import { createLogbookTables } from './logbook-view';
 import { groupEntriesByDay, TIME_SLOTS, type ReportDay } from './report-days';
 import { REPORT_CSS } from './report-styles';
 import { REPORT_TEMPLATE } from './report-template';
-import {
-  createReadingView,
-  formatWeekdayAndDate,
-  MISSING_VALUE,
-  type ReadingView,
-} from './report-text';
+import { createReadingView, formatWeekdayAndDate, type ReadingView } from './report-text';
 import { createSummaryView } from './summary-view';
 
 type EntryView = { date: string; time: string; reading: ReadingView | null };

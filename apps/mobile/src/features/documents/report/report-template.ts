@@ -1,6 +1,6 @@
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import { CONTENT_WIDTH_PX } from '../print-document';
 import { MARKER_PATHS } from './hourly-chart';
-import { MISSING_VALUE } from './report-text';
 
 const READING =
   '{{#reading}}<b class="reading {{glucoseClass}}">{{value}}<small>{{mark}}</small></b>{{/reading}}';

@@ -4,12 +4,11 @@ import {
   getEntryReading,
   type GlucoseClass,
 } from '@miqdar/clinical';
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import type { ExportedEntry } from '../../../data/documents/repository';
 import { getTargetRange } from '../../../data/profile/selectors';
 import { formatDate, type Language } from '../../../i18n';
 import type { DocumentContext } from '../document-context';
-
-export const MISSING_VALUE = '–';
 
 const CLASS_MARKS: Record<GlucoseClass, string> = {
   veryLow: '↓↓',

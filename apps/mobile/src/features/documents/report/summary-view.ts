@@ -17,12 +17,13 @@ import {
   type ValueRange,
 } from '@miqdar/clinical';
 import { formatGlucoseRange } from '../../../components/glucose-text';
+import { MISSING_VALUE } from '../../../components/quantity-text';
 import type { ExportedEntry } from '../../../data/documents/repository';
 import { getTargetRange } from '../../../data/profile/selectors';
 import { LOG_CONTEXTS } from '../../../database/schema';
 import type { DocumentContext } from '../document-context';
 import type { ReportDay } from './report-days';
-import { formatOptionalGlucose, MISSING_VALUE } from './report-text';
+import { formatOptionalGlucose } from './report-text';
 
 type FigureView = { label: string; value: string; unit: string; caption: string };
 type ClassView = {

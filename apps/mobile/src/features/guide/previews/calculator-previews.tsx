@@ -1,5 +1,6 @@
 import {
   calculateHouseholdEquivalents,
+  FACTOR_NAMES,
   formatGlucose,
   formatQuantity,
   THRESHOLDS,
@@ -44,7 +45,7 @@ export function FactorsPreview(): ReactNode {
           color="onBrand"
         />
       </View>
-      {(['carbRatio', 'isf', 'raiseFactor'] as const).map((name) => (
+      {FACTOR_NAMES.map((name) => (
         <PreviewRow
           key={name}
           title={t(`factors.names.${name}`)}
