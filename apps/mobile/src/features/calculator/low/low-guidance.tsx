@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { GlucoseClassBadge } from '../../../components/glucose-badge';
 import { RecheckCard } from '../../../components/recheck-card';
 import { useAppSelector } from '../../../data/hooks';
-import { selectTargetRange } from '../../../data/profile/selectors';
+import { getTargetRange, selectTargetRange } from '../../../data/profile/selectors';
 import { useTranslation } from '../../../i18n';
 import { Banner, Card, ListGroup, SaveButton, Text } from '../../../ui';
 import type { DoseSnapshot } from '../use-dose-snapshot';
@@ -62,12 +62,11 @@ export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode 
 
 /** True when `reading` is in range and is the first since a recently treated low. */
 function hasRecovered({ profile, entries, nowMs }: DoseSnapshot, reading: GlucoseReading): boolean {
-  const { targetLow: targetLowMgdl, targetHigh: targetHighMgdl } = profile;
-  const recheck = getRecheckState({ entries, nowMs, targetLowMgdl });
+  const recheck = getRecheckState({ entries, nowMs, targetLowMgdl: profile.targetLow });
   return (
     recheck.kind !== 'none' &&
     nowMs - recheck.treatedAtMs <= THRESHOLDS.recentLowMinutes * MINUTE_MS &&
-    classifyGlucose(reading, { targetLowMgdl, targetHighMgdl }) === 'inRange'
+    classifyGlucose(reading, getTargetRange(profile)) === 'inRange'
   );
 }
 

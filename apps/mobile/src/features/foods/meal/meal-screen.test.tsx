@@ -62,7 +62,7 @@ describe('hand-over to Meal dose', () => {
   });
 
   test('empties the meal once its dose is saved', async () => {
-    const device = await launchFoodSearch(ROWS);
+    await launchFoodSearch(ROWS);
     await addRiceAndBar();
     await pressRow('Meal: 2 foods');
     await pressButton('Use in Meal dose');
