@@ -2,7 +2,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../services';
 
 export async function openDeviceSqlConnection(): Promise<SqlConnection> {
-  const sqlite = await openDatabaseAsync('miqdar.db');
+  // Android mounts the app again when it recreates the activity. A cached connection would be
+  // closed as soon as the previous mount's handle is garbage-collected.
+  const sqlite = await openDatabaseAsync('miqdar.db', { useNewConnection: true });
   return {
     execute: (sql) => sqlite.execAsync(sql),
     async query(sql, parameters) {
