@@ -29,8 +29,8 @@ export function PeriodCard({ entries, range, displayedDayMs }: PeriodCardProps):
 
   return (
     <Card className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <View accessible className="flex-1 items-start">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View accessible className="grow basis-16 items-start">
           <Text size="title" weight="semibold" isMono>
             {statistics.readingCount > 0 ? `${statistics.classPercents.inRange}%` : MISSING_VALUE}
           </Text>
