@@ -71,7 +71,8 @@ export const calculator = {
     largeResult:
       'The calculated amount is unusually large. Give %{carbsG} g now, recheck, and check the factors.',
     askDoctor: 'Ask your doctor for an amount',
-    askDoctorDescription: 'Small children often need less than 15 g. Save the amount in Profile.',
+    askDoctorDescription:
+      'Small children often need less than 15\u00a0g. Save the amount in Profile.',
     juiceAmount: 'About %{juiceMl} mL',
     juice: 'orange juice',
     sugarAmount: { one: 'or 1 teaspoon', other: 'or %{count} teaspoons' },

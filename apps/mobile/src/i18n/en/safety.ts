@@ -159,7 +159,7 @@ export const safety = {
     description: 'Blood ketones are in mmol/L. This is not the glucose reading.',
     urine: 'Urine strip: %{result}',
     overlap:
-      'A blood test is best, because urine trails by hours. If a urine result fits two rows, follow the more urgent one. No strips? Call your doctor or diabetes team.',
+      'A blood test is best, because urine trails by hours. If a urine result fits two rows, follow the more urgent one.',
     normal: {
       range: 'Under 0.6',
       urine: 'negative',

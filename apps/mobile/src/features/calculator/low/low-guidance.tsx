@@ -23,7 +23,13 @@ type LowGuidanceProps = { snapshot: DoseSnapshot; reading: GlucoseReading | null
 /** The content of Low treatment while `reading` is missing or is not a low. */
 export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode {
   const { t } = useTranslation();
-  const { profile, unit } = snapshot;
+  const { profile, entries, unit, nowMs } = snapshot;
+  const recheck = getRecheckState({ entries, nowMs, targetLowMgdl: profile.targetLow });
+  const isRecentlyTreated =
+    recheck.kind !== 'none' &&
+    nowMs - recheck.treatedAtMs <= THRESHOLDS.recentLowMinutes * MINUTE_MS;
+  const isInRange =
+    reading !== null && classifyGlucose(reading, getTargetRange(profile)) === 'inRange';
   const lowLimit = {
     targetLow: formatGlucose(profile.targetLow, unit),
     unit: t(`glucose.units.${unit}`),
@@ -37,7 +43,7 @@ export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode 
           description={t('calculator.low.notLowDescription', lowLimit)}
         />
       )}
-      {reading !== null && hasRecovered(snapshot, reading) && (
+      {isRecentlyTreated && isInRange && (
         <Banner
           icon="bowl"
           title={t('safety.low.steps.eat.title')}
@@ -45,7 +51,7 @@ export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode 
         />
       )}
       <RecheckCard hasTypedReading={reading !== null} />
-      {reading === null && (
+      {reading === null && !isRecentlyTreated && (
         <Banner
           icon="cup"
           title={t('calculator.low.emptyTitle')}
@@ -57,16 +63,6 @@ export function LowGuidance({ snapshot, reading }: LowGuidanceProps): ReactNode 
         <SafetyPageRow topic="low" title={t('calculator.low.steps')} />
       </ListGroup>
     </>
-  );
-}
-
-/** True when `reading` is in range and is the first since a recently treated low. */
-function hasRecovered({ profile, entries, nowMs }: DoseSnapshot, reading: GlucoseReading): boolean {
-  const recheck = getRecheckState({ entries, nowMs, targetLowMgdl: profile.targetLow });
-  return (
-    recheck.kind !== 'none' &&
-    nowMs - recheck.treatedAtMs <= THRESHOLDS.recentLowMinutes * MINUTE_MS &&
-    classifyGlucose(reading, getTargetRange(profile)) === 'inRange'
   );
 }
 

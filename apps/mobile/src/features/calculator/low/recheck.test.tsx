@@ -51,6 +51,12 @@ describe('recheck', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('15:00');
   });
 
+  test('does not call for more sugar during the countdown', async () => {
+    await openCalculator('low', seed);
+
+    expect(screen.queryByText(/needs fast sugar now/)).toBeNull();
+  });
+
   test('continues on Home after a restart', async () => {
     const device = await openCalculator('low', seed);
     await advanceTime(55_000);
