@@ -40,35 +40,35 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   const text = createBackupText(content);
 
   let page = await openApp({ seed: null });
-  const clickButton = (label: string): Promise<void> =>
+  const pressButton = (label: string): Promise<void> =>
     page.getByRole('button', { name: label, exact: true }).click();
   const pickText = (fileText: string, buttonName = t('backup.restore.action')): Promise<void> =>
     pickBackupText(page, buttonName, fileText);
 
-  await clickButton(t('onboarding.continueInLanguage'));
+  await pressButton(t('onboarding.continueInLanguage'));
   await page.getByRole('radio', { name: t('glucose.units.mmol') }).click();
-  await clickButton(t('common.continue'));
+  await pressButton(t('common.continue'));
   await page.getByRole('checkbox').click();
   await capture('setup-offer');
   await pickText(text);
   await capture('preview-new-phone');
-  await clickButton(t('backup.restore.confirm'));
-  await clickButton(t('backup.changes.confirm'));
+  await pressButton(t('backup.restore.confirm'));
+  await pressButton(t('backup.changes.confirm'));
   await page.getByText(t('backup.done.title')).waitFor();
   await capture('restored');
 
-  await clickButton(t('common.continue'));
-  await clickButton(t('settings.title'));
+  await pressButton(t('common.continue'));
+  await pressButton(t('settings.title'));
   await page.getByRole('button', { name: t('settings.backup') }).click();
   await page.getByText('1460').waitFor();
   await capture('filled');
-  await clickButton(t('backup.create.action'));
+  await pressButton(t('backup.create.action'));
   await page.getByText(t('backup.create.doneTitle')).waitFor();
   await capture('created');
 
   await pickText(text);
   await capture('nothing-to-add');
-  await clickButton(t('common.done'));
+  await pressButton(t('common.done'));
   const changedProfile = {
     ...profile,
     carbRatio: 16.67,
@@ -78,7 +78,7 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   };
   await pickText(createBackupText({ createdAt, profiles: [changedProfile] }));
   await capture('preview-replaced');
-  await clickButton(t('backup.restore.confirm'));
+  await pressButton(t('backup.restore.confirm'));
   await capture('replace-dialog');
 
   page = await openApp({
@@ -98,22 +98,22 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   await pickText('%PDF', t('backup.restore.chooseAnother'));
   await capture('foreign');
   await pickText(text, t('backup.restore.chooseAnother'));
-  await clickButton(t('backup.restore.confirm'));
+  await pressButton(t('backup.restore.confirm'));
   await capture('name-required');
   await page.getByLabel(t('backup.preview.storedName')).fill(language === 'ar' ? 'عمر' : 'Omar');
   await setSqlFault(page, { pattern: 'insert into "bookmarks"', kind: 'reject' });
-  await clickButton(t('backup.restore.confirm'));
+  await pressButton(t('backup.restore.confirm'));
   await page.getByText(t('backup.restore.failed')).waitFor();
   await capture('restore-failed');
   await setSqlFault(page, { pattern: 'insert into "log_entries"', kind: 'hang' });
-  await clickButton(t('backup.restore.confirm'));
+  await pressButton(t('backup.restore.confirm'));
   await capture('restoring');
 
   page = await openApp({ path: '/backup', sqlFault: { pattern: 'count', kind: 'reject' } });
-  await clickButton(t('backup.create.action'));
+  await pressButton(t('backup.create.action'));
   await capture('error');
   await setSqlFault(page, { pattern: 'count', kind: 'hang' });
-  await clickButton(t('common.retry'));
-  await clickButton(t('backup.create.action'));
+  await pressButton(t('common.retry'));
+  await pressButton(t('backup.create.action'));
   await capture('loading');
 };

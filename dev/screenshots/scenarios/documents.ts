@@ -1,3 +1,4 @@
+import { pressButton } from '../../../test/browser/support/page-actions';
 import { NOW_MS } from '../../../test/support/fixtures';
 import { createDemoSeed } from '../../demo-data/demo-seed';
 import type { Scenario } from '../scenario';
@@ -6,23 +7,23 @@ const COUNT_QUERY_PATTERN = 'count.*from "log_entries"';
 
 export const runScenario: Scenario = async ({ language, t, openApp, capture }) => {
   const page = await openApp({ path: '/export', seed: createDemoSeed(NOW_MS, language) });
-  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+
   const setSqlFault = (kind: 'reject' | 'hang'): Promise<void> =>
     page.evaluate(
       `miqdarLaunchOptions.sqlFault = ${JSON.stringify({ pattern: COUNT_QUERY_PATTERN, kind })}`,
     );
 
   await capture('list');
-  await clickButton(t('documents.report.title'));
+  await pressButton(page, t('documents.report.title'));
   await capture('report');
-  await clickButton(t('common.back'));
-  await clickButton(t('documents.csv.title'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('documents.csv.title'));
   await page.getByRole('radio', { name: t('documents.wholeLog') }).waitFor();
   await setSqlFault('reject');
-  await clickButton(t('documents.shareCsv'));
+  await pressButton(page, t('documents.shareCsv'));
   await capture('csv-failed');
   await setSqlFault('hang');
-  await clickButton(t('documents.shareCsv'));
+  await pressButton(page, t('documents.shareCsv'));
   await capture('csv-progress');
 
   const path = '/export/report';

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@miqdar/clinical';
+import { pressButton } from '../../../test/browser/support/page-actions';
 import { NOW_MS } from '../../../test/support/fixtures';
 import { createDemoSeed } from '../../demo-data/demo-seed';
 import type { SeedEntry } from '../../demo-data/seed';
@@ -33,7 +34,7 @@ function createExtremeEntries(note: string): SeedEntry[] {
 
 export const runScenario: Scenario = async ({ t, language, openApp, capture }) => {
   let page = await openApp({ path: '/log', seed: createDemoSeed(NOW_MS, language) });
-  const pressButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+
   const scrollToText = (text: string): Promise<void> =>
     page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const selectMonth = (): Promise<void> =>
@@ -43,13 +44,13 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   await selectMonth();
   await page.getByRole('img').locator('circle').nth(50).click({ force: true });
   await capture('month-point');
-  await pressButton(t('log.days.previous'));
+  await pressButton(page, t('log.days.previous'));
   await scrollToText(t('log.totals.basal'));
   await capture('yesterday');
-  await pressButton(t('log.days.choose'));
+  await pressButton(page, t('log.days.choose'));
   await capture('date-picker');
-  await pressButton(t('common.cancel'));
-  await pressButton(t('log.statistics.title'));
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('log.statistics.title'));
   await capture('statistics');
   await scrollToText(t('log.statistics.footnote'));
   await capture('statistics-contexts');

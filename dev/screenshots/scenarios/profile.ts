@@ -1,3 +1,4 @@
+import { pressButton } from '../../../test/browser/support/page-actions';
 import { FACTORS } from '../../../test/support/fixtures';
 import type { Scenario } from '../scenario';
 
@@ -14,27 +15,27 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
   };
 
   let page = await openApp({ path: '/profile', seed });
-  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+
   await capture('profile');
-  await clickButton(t('profile.periods.title'));
+  await pressButton(page, t('profile.periods.title'));
   await capture('periods');
-  await clickButton(periodName);
+  await pressButton(page, periodName);
   await capture('period-form');
   await page.getByLabel(t('profile.periods.name')).fill('');
-  await clickButton(t('common.back'));
+  await pressButton(page, t('common.back'));
   await capture('discard-dialog');
 
   page = await openApp({ path: '/people', seed });
   await capture('people');
-  await clickButton(t('profile.people.add'));
-  await clickButton(t('common.save'));
+  await pressButton(page, t('profile.people.add'));
+  await pressButton(page, t('common.save'));
   await capture('add-person-error');
 
   page = await openApp({ path: '/profile' });
   await capture('profile-empty');
-  await clickButton(t('profile.periods.title'));
+  await pressButton(page, t('profile.periods.title'));
   await capture('periods-empty');
-  await clickButton(t('common.back'));
-  await clickButton(t('profile.targets.title'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('profile.targets.title'));
   await capture('targets');
 };

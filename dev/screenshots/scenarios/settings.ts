@@ -1,16 +1,16 @@
+import { pressButton } from '../../../test/browser/support/page-actions';
 import type { Scenario } from '../scenario';
 
 export const runScenario: Scenario = async ({ t, openApp, capture }) => {
   const page = await openApp({ path: '/settings' });
-  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
 
   await capture('settings');
-  await clickButton(t('settings.deleteAll.action'));
+  await pressButton(page, t('settings.deleteAll.action'));
   await capture('delete-all');
-  await clickButton(t('common.cancel'));
-  await clickButton(t('settings.privacy.title'));
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('settings.privacy.title'));
   await capture('privacy');
-  await clickButton(t('common.back'));
-  await clickButton(t('quantity.exchangeGrams'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('quantity.exchangeGrams'));
   await capture('exchange-grams');
 };

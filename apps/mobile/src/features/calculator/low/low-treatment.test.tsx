@@ -1,5 +1,4 @@
 import { describe, expect, test } from '@jest/globals';
-import { MINUTE_MS } from '@miqdar/clinical';
 import { screen } from '@testing-library/react-native';
 import {
   createRapidDose,
