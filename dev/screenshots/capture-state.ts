@@ -47,8 +47,14 @@ export async function captureState(
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in globalThis'))) await page.evaluate(axe.source);
+  // react-native-element-dropdown renders its menu in a Modal that accepts no label.
+  const isDropdownOpen = await page.getByTestId(/ flatlist$/).isVisible();
+  const options: axe.RunOptions = {
+    resultTypes: ['violations'],
+    rules: { 'aria-dialog-name': { enabled: !isDropdownOpen } },
+  };
   const violations = await page.evaluate<axe.Result[]>(
-    'axe.run({ resultTypes: ["violations"] }).then((results) => results.violations)',
+    `axe.run(${JSON.stringify(options)}).then((results) => results.violations)`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

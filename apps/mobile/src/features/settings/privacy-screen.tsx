@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../i18n';
 import {
+  Button,
   HeroCard,
   Icon,
   ListGroup,
@@ -41,6 +43,12 @@ export function PrivacyScreen(): ReactNode {
             />
           ))}
         </ListGroup>
+        <Button
+          variant="secondary"
+          icon="download"
+          label={t('settings.backup')}
+          onPress={() => router.navigate('/backup')}
+        />
       </ScreenBody>
     </Screen>
   );
