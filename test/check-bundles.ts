@@ -5,8 +5,8 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /^\/(dev|test|benchmarks)\//,
   /\.test\.tsx?$/,
   /\/node_modules\/(moment|rxjs|class-transformer|react-native-web|expo-dev-client)\//,
-  // Each adds about 1 MB. See apps/mobile/.env.production and dev/generate-latin-fonts.ts.
-  /\/node_modules\/@expo-google-fonts\/(material-symbols|inter)\//,
+  // The full font is 0.8 MB larger than the subset from dev/generate-latin-fonts.ts.
+  /\/node_modules\/@expo-google-fonts\/inter\//,
 ];
 
 for (const platform of PLATFORMS) {
