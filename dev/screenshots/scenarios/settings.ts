@@ -10,7 +10,7 @@ export const runScenario: Scenario = async ({ t, openApp, capture }) => {
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('settings.privacy.title'));
   await capture('privacy');
-  await pressButton(page, t('common.back'));
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await pressButton(page, t('quantity.exchangeGrams'));
   await capture('exchange-grams');
 };
