@@ -9,7 +9,7 @@ export const onboarding: ArabicCatalog<typeof english> = {
     log: 'سجلّ يبقى على هاتفك وحده',
   },
   continueInLanguage: 'المتابعة بالعربية',
-  step: 'الخطوة %{stepNumber} من %{stepCount}',
+  step: '%{stepNumber} من %{stepCount}',
   units: {
     title: 'وحدات القياس',
     question: 'أيّهما يشبه شاشة جهازك؟',

@@ -13,7 +13,7 @@ export const profile: ArabicCatalog<typeof english> = {
   },
   targets: {
     title: 'أهداف السكر',
-    summary: 'المستهدف %{target} · النطاق %{range} %{unit}',
+    summary: 'المستهدف %{target} %{unit}\nالنطاق %{range} %{unit}',
     targetLow: 'حد الهبوط',
     targetDefault: 'السكر المستهدف',
     targetHigh: 'حد الارتفاع',

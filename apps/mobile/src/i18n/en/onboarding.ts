@@ -6,7 +6,7 @@ export const onboarding = {
     log: 'A log that stays on your phone',
   },
   continueInLanguage: 'Continue in English',
-  step: 'Step %{stepNumber} of %{stepCount}',
+  step: '%{stepNumber} of %{stepCount}',
   units: {
     title: 'Your units',
     question: 'Which one looks like your meter?',

@@ -10,7 +10,7 @@ export const profile = {
   },
   targets: {
     title: 'Glucose targets',
-    summary: 'Target %{target} · range %{range} %{unit}',
+    summary: 'Target %{target} %{unit}\nRange %{range} %{unit}',
     targetLow: 'Low limit',
     targetDefault: 'Target glucose',
     targetHigh: 'High limit',

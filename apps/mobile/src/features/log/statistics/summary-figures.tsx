@@ -13,7 +13,7 @@ export function SummaryFigures({ statistics, isOnHero }: SummaryFiguresProps): R
   const unit = useAppSelector(selectGlucoseUnit);
   const { meanMgdl, readingCount, lowCount } = statistics;
   return (
-    <View className="shrink grow flex-row flex-wrap gap-x-2">
+    <View className="shrink grow flex-row flex-wrap gap-x-3">
       <Figure
         label={t('log.statistics.average')}
         value={meanMgdl === null ? null : formatGlucose(meanMgdl, unit)}
