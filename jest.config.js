@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Workers inherit the zone; setting it inside a test has no effect.
 process.env.TZ = 'Africa/Cairo';
 
@@ -40,6 +42,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test on a cold cache also compiles React Native.
   testTimeout: 300_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '2GB',
   projects: [
     {
