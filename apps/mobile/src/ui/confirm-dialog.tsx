@@ -54,7 +54,7 @@ export function ConfirmDialog({
           style={elevation}
         >
           <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-            <View className="gap-gap px-5 pt-5">
+            <View className="gap-gap p-5">
               <IconTile name={icon} tone={isDestructive ? 'low' : 'high'} size={48} />
               <Text role="heading" size="heading" weight="bold">
                 {title}
@@ -62,21 +62,21 @@ export function ConfirmDialog({
               {message !== undefined && <Text color="textSecondary">{message}</Text>}
               {children}
               {confirmAction.hasFailed && <ErrorBanner message={t('common.actionFailed')} />}
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                isPending={confirmAction.isPending}
-                onPress={confirmAction.run}
-                className="mt-1"
-              />
+              <View className="mt-1 gap-2">
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'danger' : 'primary'}
+                  isPending={confirmAction.isPending}
+                  onPress={confirmAction.run}
+                />
+                <Button
+                  label={cancelLabel ?? t('common.cancel')}
+                  variant="secondary"
+                  onPress={onCancel}
+                />
+              </View>
             </View>
           </ScrollView>
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={onCancel}
-            className="mx-5 mb-5 mt-2"
-          />
         </View>
       </View>
     </ModalLayer>
