@@ -111,6 +111,7 @@ export const runScenario: Scenario = async ({ t, language, openApp, capture }) =
 
   page = await openApp({ path: '/backup', sqlFault: { pattern: 'count', kind: 'reject' } });
   await pressButton(t('backup.create.action'));
+  await page.getByRole('alert').waitFor();
   await capture('error');
   await setSqlFault(page, { pattern: 'count', kind: 'hang' });
   await pressButton(t('common.retry'));
